@@ -1,0 +1,119 @@
+import { Injectable } from '@nestjs/common';
+import { OPEN_ORDER_STATUSES } from '@otobanko/shared';
+import { pageOf } from '../database/paging.js';
+import { containing, countByStatus, statement } from '../database/queries.js';
+
+const SUMMARY = `
+  orders.id, number, orders.business_id, centre_id, placed_by_user_id, users.name as placed_by_name,
+  delivery, subtotal, line_count, orders.status, payment_choice, payment_status, orders.created_at,
+  payment_was_required, times_paid, centres.payment_mode,
+  json_build_object('name', businesses.name, 'taxId', tax_id, 'taxOffice', tax_office,
+    'phone', businesses.phone, 'suspended', businesses.status = 'suspended') as business,
+  json_build_object('name', centres.name, 'city', city, 'address', address,
+    'phone', centres.phone) as centre`;
+
+const PARTIES = `
+  join businesses on businesses.id = orders.business_id
+  join centres on centres.id = orders.centre_id
+  join users on users.id = orders.placed_by_user_id`;
+
+const selectLines = statement(
+  'select-order-lines',
+  `select order_id, cart_item_id, part_number, brand, description, quantity, unit_price, line_total
+   from order_lines where order_id = any(?) order by order_id, position`,
+);
+
+const selectEvents = statement(
+  'select-status-events',
+  'select "from", "to", by_user_id, reason, at from status_events where order_id = ? order by id',
+);
+
+/** `scope` names the owner: `{businessId}`, with `placedByUserId` for a sub-user, or `{centreId}`. */
+const within = (db, scope) =>
+  db('orders').where(
+    Object.fromEntries(
+      Object.entries(scope).map(([column, value]) => [
+        `orders.${column}`,
+        value,
+      ]),
+    ),
+  );
+
+const summaries = (db, scope) =>
+  within(db, scope).joinRaw(PARTIES).select(db.raw(SUMMARY));
+
+@Injectable()
+export class OrdersRepository {
+  page(db, scope, { status, q, sort, ...paging }) {
+    const query = summaries(db, status ? { ...scope, status } : scope);
+    if (q) query.whereLike('orders.searchText', containing(q));
+    return pageOf(
+      query,
+      paging,
+      'orders.createdAt',
+      sort === 'oldest' ? 'asc' : 'desc',
+    );
+  }
+
+  countOpen(db, scope) {
+    return countByStatus(within(db, scope), 'status', OPEN_ORDER_STATUSES);
+  }
+
+  async exists(db, scope) {
+    return Boolean(await within(db, scope).first('id'));
+  }
+
+  find(db, scope, id) {
+    return summaries(db, { ...scope, id }).first(
+      'note',
+      'shippingAddress',
+      'invoiceAddress',
+    );
+  }
+
+  lock(trx, scope, id) {
+    return this.find(trx, scope, id).forNoKeyUpdate('orders');
+  }
+
+  findByKey(db, placedByUserId, idempotencyKey) {
+    return db('orders')
+      .first('id', 'number', 'requestHash')
+      .where({ placedByUserId, idempotencyKey });
+  }
+
+  listLines(db, orderIds) {
+    return selectLines(db, [orderIds]);
+  }
+
+  listEvents(db, orderId) {
+    return selectEvents(db, [orderId]);
+  }
+
+  async nextNumber(trx, createdAt) {
+    const { number } = await trx.first(
+      trx.raw('next_order_number(?) as number', [createdAt]),
+    );
+    return number;
+  }
+
+  async insert(trx, order, lines) {
+    const [{ id }] = await trx('orders').insert(order, ['id']);
+    await trx('orderLines').insert(
+      lines.map((line, position) => ({
+        ...line,
+        position,
+        orderId: id,
+        cartUserId: order.placedByUserId,
+      })),
+    );
+    return id;
+  }
+
+  update(trx, id, changes) {
+    return trx('orders').where({ id }).update(changes);
+  }
+
+  insertEvent(trx, event) {
+    return trx('statusEvents').insert(event);
+  }
+}
