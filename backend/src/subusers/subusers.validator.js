@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const activation = z.strictObject({ active: z.boolean() });
