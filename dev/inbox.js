@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+import { HOST, listen } from './ports.js';
+
+async function read(stream, { rcptTo }) {
+  const { subject, text, html, headers } = await PostalMime.parse(
+    await buffer(stream),
+  );
+  const code = /: (\d{4}) (\d{4})$/.exec(subject)?.slice(1).join('');
+  return {
+    id: randomUUID(),
+    to: rcptTo.map(({ address }) => address).join(),
+    subject,
+    text,
+    html,
+    headers,
+    code,
+    at: new Date(),
+  };
+}
+
+/** A real SMTP server that keeps what it gets in `mails`, oldest first, and passes nothing on. */
+export async function startInbox({ port: wanted, mails = [] } = {}) {
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onData(stream, { envelope }, done) {
+      read(stream, envelope).then(mail => {
+        mails.push(mail);
+        done();
+      }, done);
+    },
+  });
+  // A sender that is killed resets its connection.
+  smtp.on('error', () => {});
+  const port = await listen(smtp.server, wanted);
+  return {
+    port,
+    url: `smtp://${HOST}:${port}`,
+    mails,
+    stop: () => new Promise(resolve => smtp.close(resolve)),
+  };
+}
