@@ -120,9 +120,10 @@ export const up = knex =>
       reason text check (length(reason) <= 500),
       applied_at timestamptz(3) not null default now(),
       decided_at timestamptz(3),
+      business_closed boolean not null default false,
       unique (business_id, centre_id)
     );
-    create index on links (centre_id, status, applied_at, id);
+    create index on links (centre_id, status, applied_at, id) where not business_closed;
 
     -- Who may search and order where.
     create view trading_links as

@@ -49,5 +49,5 @@ export async function createHttpApp() {
   app.use(logRequests(app.get(LOGGER)), helmet(), forbidCaching);
   app.useBodyParser('json', { limit: '256kb' });
   serveOpenApi(app);
-  return app;
+  return app.init();
 }

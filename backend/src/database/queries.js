@@ -4,6 +4,16 @@ import { foldText } from '@otobanko/shared';
 export const statement = (name, sql) => async (db, bindings) =>
   (await db.raw(sql, bindings).options({ name })).rows;
 
+const statementNames = new Map();
+
+/** The same for a built query. Use it only where the best plan does not depend on the values. */
+export function prepared(query) {
+  const { sql } = query.toSQL();
+  if (!statementNames.has(sql))
+    statementNames.set(sql, `built-${statementNames.size}`);
+  return query.options({ name: statementNames.get(sql) });
+}
+
 /** A LIKE pattern that finds `q` anywhere in text stored through `foldText`. */
 export const containing = q => `%${foldText(q).replace(/[\\%_]/g, '\\$&')}%`;
 

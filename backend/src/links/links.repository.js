@@ -10,12 +10,11 @@ const APPLICANT = `json_build_object(
   'suspended', businesses.status = 'suspended') as business`;
 
 const ofCentre = (db, centreId) =>
-  db('links')
-    .join('businesses', 'businesses.id', 'links.businessId')
-    .where({ centreId, closedAt: null });
+  db('links').where({ centreId, businessClosed: false });
 
 const withApplicants = (db, centreId) =>
   ofCentre(db, centreId)
+    .join('businesses', 'businesses.id', 'links.businessId')
     .join('addresses', 'addresses.id', 'defaultAddressId')
     .joinRaw(
       `join users on users.business_id = businesses.id and users.role = 'main'`,
@@ -67,6 +66,11 @@ export class LinksRepository {
   revokeAllOf(trx, businessId) {
     return trx('links')
       .where({ businessId })
-      .update({ status: 'revoked', reason: null, decidedAt: trx.fn.now() });
+      .update({
+        status: 'revoked',
+        reason: null,
+        businessClosed: true,
+        decidedAt: trx.fn.now(),
+      });
   }
 }

@@ -6,11 +6,11 @@ import { containing, countByStatus, statement } from '../database/queries.js';
 const SUMMARY = `
   orders.id, number, orders.business_id, centre_id, placed_by_user_id, users.name as placed_by_name,
   delivery, subtotal, line_count, orders.status, payment_choice, payment_status, orders.created_at,
-  payment_was_required, times_paid, centres.payment_mode,
+  payment_was_required, times_paid,
   json_build_object('name', businesses.name, 'taxId', tax_id, 'taxOffice', tax_office,
     'phone', businesses.phone, 'suspended', businesses.status = 'suspended') as business,
   json_build_object('name', centres.name, 'city', city, 'address', address,
-    'phone', centres.phone) as centre`;
+    'phone', centres.phone, 'paymentMode', payment_mode) as centre`;
 
 const PARTIES = `
   join businesses on businesses.id = orders.business_id
@@ -42,6 +42,13 @@ const within = (db, scope) =>
 const summaries = (db, scope) =>
   within(db, scope).joinRaw(PARTIES).select(db.raw(SUMMARY));
 
+const detail = (db, scope, id) =>
+  summaries(db, { ...scope, id }).first(
+    'note',
+    'shippingAddress',
+    'invoiceAddress',
+  );
+
 @Injectable()
 export class OrdersRepository {
   page(db, scope, { status, q, sort, ...paging }) {
@@ -64,15 +71,11 @@ export class OrdersRepository {
   }
 
   find(db, scope, id) {
-    return summaries(db, { ...scope, id }).first(
-      'note',
-      'shippingAddress',
-      'invoiceAddress',
-    );
+    return prepared(detail(db, scope, id));
   }
 
   lock(trx, scope, id) {
-    return this.find(trx, scope, id).forNoKeyUpdate('orders');
+    return prepared(detail(trx, scope, id).forNoKeyUpdate('orders'));
   }
 
   findByKey(db, placedByUserId, idempotencyKey) {

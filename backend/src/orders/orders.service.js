@@ -8,13 +8,6 @@ import { orderMovedMail } from './orders.mails.js';
 import { OrdersRepository } from './orders.repository.js';
 import { scopeOf, sideOf, viewOf } from './orders.view.js';
 
-const countOverStock = (order, lines) =>
-  order.status === 'submitted'
-    ? lines.filter(
-        line => line.orderId === order.id && line.quantity > line.stock,
-      ).length
-    : 0;
-
 @Injectable()
 @Dependencies(
   DATABASE,
@@ -45,10 +38,7 @@ export class OrdersService {
     const lines =
       undecided.length > 0 ? await this.#linesOf(actor, undecided) : [];
     return {
-      items: items.map(order => ({
-        ...viewOf(order, side),
-        overStockLines: countOverStock(order, lines),
-      })),
+      items: items.map(order => viewOf(order, side, lines)),
       nextCursor,
     };
   }
@@ -62,8 +52,7 @@ export class OrdersService {
       this.repository.listEvents(this.db, id),
     ]);
     return {
-      ...viewOf(order, sideOf(actor)),
-      overStockLines: countOverStock(order, lines),
+      ...viewOf(order, sideOf(actor), lines),
       lines,
       events,
     };

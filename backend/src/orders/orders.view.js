@@ -9,28 +9,30 @@ export function scopeOf({ id, role, businessId, serviceCentreId }) {
   return role === 'main' ? { businessId } : { businessId, placedByUserId: id };
 }
 
-export function viewOf(
-  { paymentWasRequired, paymentMode, timesPaid, ...order },
-  side,
-) {
-  const isVoid = VOID_ORDER_STATUSES.includes(order.status);
+/** Adds to `order` in place: copying twenty wide rows would take a tenth of a list's time. */
+export function viewOf(order, side, lines = []) {
+  const { id, status, paymentStatus, paymentWasRequired, timesPaid, centre } =
+    order;
+  const isVoid = VOID_ORDER_STATUSES.includes(status);
+  const isUndecided = status === 'submitted';
   const awaitsPayment =
-    order.status === 'submitted' &&
+    isUndecided &&
     paymentWasRequired &&
-    paymentMode === 'required' &&
+    centre.paymentMode === 'required' &&
     timesPaid === 0;
-  return {
-    ...order,
+  const isOverStock = line => line.orderId === id && line.quantity > line.stock;
+  return Object.assign(order, {
     currency: CURRENCY,
     awaitsPayment,
     nextStatuses: nextStatuses(order, side).filter(
-      status => !awaitsPayment || status !== 'accepted',
+      next => !awaitsPayment || next !== 'accepted',
     ),
     canPay:
       side === 'business' &&
       !isVoid &&
-      paymentMode !== 'none' &&
-      ['unpaid', 'failed'].includes(order.paymentStatus),
+      centre.paymentMode !== 'none' &&
+      ['unpaid', 'failed'].includes(paymentStatus),
     refundDue: timesPaid > (isVoid ? 0 : 1),
-  };
+    overStockLines: isUndecided ? lines.filter(isOverStock).length : 0,
+  });
 }
