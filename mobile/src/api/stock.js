@@ -1,0 +1,3 @@
+export const stockApi = client => ({
+  search: query => client.get('/search', query),
+});

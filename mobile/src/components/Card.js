@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadow, spacing } from '../theme';
+import { Button } from './Button';
+import { Row, Touchable } from './Layout';
+import { Eyebrow, Text } from './Text';
+
+/** `lead` marks a screen's first card. `action` is a link beside the title. */
+export function Card({
+  lead,
+  title,
+  action,
+  onPress,
+  style,
+  children,
+  ...props
+}) {
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box
+      onPress={onPress}
+      style={[styles.card, lead && styles.lead, style]}
+      {...props}
+    >
+      {title && (
+        <Row spread>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          {action && (
+            <Button variant="link" style={styles.action} {...action} />
+          )}
+        </Row>
+      )}
+      {children}
+    </Box>
+  );
+}
+
+/** Says where the user stands. `progress` runs from 0 to 1. */
+export function DarkCard({ eyebrow, title, message, progress }) {
+  const percent = Math.round(progress * 100);
+  return (
+    <View style={[styles.card, styles.dark]}>
+      <Eyebrow color={colors.darkEyebrow}>{eyebrow}</Eyebrow>
+      <Text variant="section" color={colors.inverse} role="heading">
+        {title}
+      </Text>
+      {message && <Text color={colors.darkBody}>{message}</Text>}
+      {progress !== undefined && (
+        <View
+          role="progressbar"
+          aria-label={eyebrow}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View style={[styles.bar, { width: `${percent}%` }]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  lead: { borderRadius: radii.lead, ...shadow },
+  action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  dark: {
+    gap: spacing.sm,
+    borderRadius: radii.lead,
+    backgroundColor: colors.dark,
+  },
+  track: {
+    marginTop: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.darkTrack,
+  },
+  bar: {
+    height: 7,
+    borderRadius: radii.pill,
+    backgroundColor: colors.darkAccent,
+  },
+});

@@ -1,0 +1,92 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../theme';
+import { Row, Touchable } from './Layout';
+import { Text } from './Text';
+
+/** A button, or with `role` "radio" or "checkbox" a choice that can be `selected`. */
+export function Chip({
+  label,
+  count,
+  selected,
+  role = 'button',
+  disabled,
+  ...props
+}) {
+  const ink = disabled ? colors.muted : colors.body;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : Boolean(selected)}
+      disabled={disabled}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        <Text variant="label" color={selected ? colors.inverse : ink}>
+          {count ? `${label} ${count}` : label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One of `options`, which are `[{value, label, count?}]`. */
+export function ChipGroup({ label, options, value, onChange, wrap = true }) {
+  return (
+    <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.group}>
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          count={option.count}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** The same on one line, which scrolls from edge to edge of the screen. */
+export function FilterChips(props) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      <ChipGroup wrap={false} {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touch,
+    maxWidth: '100%',
+    borderRadius: radii.lead,
+  },
+  chip: {
+    alignItems: 'center',
+    minWidth: sizes.touch,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.lead,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.action, backgroundColor: colors.action },
+  group: { rowGap: 0 },
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.xs,
+  },
+  stripContent: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Page, useRefreshControl } from './Page';
+import { EmptyState, ErrorState, LoadingState, QueryView } from './StateViews';
+
+// New rows arrive at the top, where they should be seen.
+const LET_ROWS_SHIFT = { disabled: true };
+
+const Gap = () => <View style={styles.gap} />;
+
+/**
+ * Draws a `usePagedQuery` in all its states, under `filters`, which stay put.
+ * `empty` holds the props of the empty state. Rows are recycled, so they keep no state.
+ */
+export function PagedList({ query, renderItem, filters, empty, ...props }) {
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  return (
+    <>
+      {filters && <View style={styles.filters}>{filters}</View>}
+      {query.items.length === 0 ? (
+        <Page onRefresh={query.refetch}>
+          <QueryView query={query}>{() => <EmptyState {...empty} />}</QueryView>
+        </Page>
+      ) : (
+        <FlashList
+          data={query.items}
+          keyExtractor={item => item.id}
+          renderItem={({ item }) => renderItem(item)}
+          ItemSeparatorComponent={Gap}
+          ListFooterComponent={<NextPage query={query} onRetry={loadMore} />}
+          onEndReached={loadMore}
+          onEndReachedThreshold={1.5}
+          refreshControl={refreshControl}
+          maintainVisibleContentPosition={LET_ROWS_SHIFT}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={filters ? styles.filteredRows : styles.rows}
+          {...props}
+        />
+      )}
+    </>
+  );
+}
+
+function NextPage({ query, onRetry }) {
+  if (query.isFetchingNextPage) return <LoadingState />;
+  return (
+    query.isFetchNextPageError && (
+      <ErrorState error={query.error} onRetry={onRetry} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  rows: { padding: spacing.lg },
+  filteredRows: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  gap: { height: spacing.md },
+});

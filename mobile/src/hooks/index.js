@@ -1,0 +1,13 @@
+export { useProfile } from '../auth/SessionProvider';
+export { useApi, useServices } from '../services/ServicesProvider';
+export * from './useAbout';
+export * from './useAddresses';
+export * from './useCommand';
+export * from './useDates';
+export * from './useOffline';
+export * from './useOpenLink';
+export * from './useSchemaForm';
+export * from './useScreenQuery';
+export * from './useStore';
+export * from './useStoredState';
+export * from './useToast';

@@ -1,0 +1,66 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  choose: 'Choose',
+  clear: 'Clear',
+  close: 'Close',
+  filter: 'Type to filter',
+  language: 'Language',
+  loading: 'Loading',
+  loadFailed: 'This could not be loaded',
+  privacyNotice: 'Privacy notice',
+  retry: 'Try again',
+  usualReasons: 'Usual reasons',
+  cannotOpen: 'No app on this phone opens {{address}}.',
+  retryAfter_one: 'Too many tries. Try again in a minute.',
+  retryAfter_other: 'Too many tries. Try again in {{count}} minutes.',
+  lines_one: '{{count}} line',
+  lines_other: '{{count}} lines',
+  subtotal: 'Subtotal',
+  vatIncluded: 'VAT included',
+  offline: {
+    banner: 'Offline',
+    note: 'waiting for a connection',
+    title: 'No connection',
+    message: 'This loads by itself once you are back online.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. What you saved is safe.',
+  },
+  code: {
+    title: 'Check your e-mail',
+    label: '8-digit code',
+    hint: 'It works once, for 10 minutes.',
+    missing: 'No mail? Look in your spam folder too.',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+  address: {
+    new: 'New address',
+    edit: 'Edit address',
+    save: 'Save address',
+    saved: 'Address saved.',
+    labelExample: 'Workshop, depot, head office…',
+    lineExample: 'Neighbourhood, street and number',
+  },
+  help: {
+    title: 'Questions?',
+    subtitle: 'Write to the distributor',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your data leaves this phone and stays in your account. You sign in again with a new code.',
+  },
+  deleteAccount: {
+    label: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your personal details are erased, and past orders stay on record. This cannot be undone.',
+    mainMessage:
+      'This closes the business’s membership, with its sub-users and centre approvals. Your personal details are erased, and past orders stay on record. This cannot be undone.',
+  },
+};

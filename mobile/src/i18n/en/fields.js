@@ -1,0 +1,17 @@
+export const fields = {
+  name: 'Business name',
+  taxId: 'Tax ID',
+  taxOffice: 'Tax office',
+  type: 'Business type',
+  contactName: 'Contact name',
+  phone: 'Phone',
+  email: 'E-mail',
+  address: 'Address',
+  label: 'Address name',
+  line: 'Street address',
+  district: 'District',
+  city: 'City',
+  postcode: 'Postcode',
+  reason: 'Reason',
+  optionalReason: 'Reason (optional)',
+};

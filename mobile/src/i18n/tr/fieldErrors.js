@@ -1,0 +1,18 @@
+export const fieldErrors = {
+  required: 'Bu alanı doldurun.',
+  invalid: 'Bu değer geçerli değil.',
+  unknown_field: 'Bu alan tanınmıyor. Uygulamayı güncelleyin.',
+  name_too_long: 'En fazla 120 karakter yazın.',
+  text_too_long: 'En fazla 500 karakter yazın.',
+  part_too_short: 'Parça numarası en az 4 karakter olmalı.',
+  part_too_long: 'Parça numarası en fazla 40 karakter olabilir.',
+  invalid_email: 'ad@firma.com gibi bir e-posta adresi yazın.',
+  invalid_phone: 'Numarayı alan koduyla yazın, örneğin 0212 555 01 42.',
+  invalid_tax_id: 'Vergi numarası 10, T.C. kimlik numarası 11 haneli olmalı.',
+  invalid_city: '81 ilden birini seçin.',
+  invalid_postcode: 'Posta kodu 5 haneli olmalı.',
+  invalid_code: 'Kod 8 haneli olmalı.',
+  invalid_quantity: '1 ile 999 arasında bir adet yazın.',
+  invalid_limit: '0 ile 999 arasında bir sayı yazın.',
+  too_many_lines: 'Sepete bir servis için en fazla 200 kalem eklenebilir.',
+};

@@ -1,0 +1,17 @@
+export const fields = {
+  name: 'İşletme unvanı',
+  taxId: 'Vergi numarası',
+  taxOffice: 'Vergi dairesi',
+  type: 'İşletme türü',
+  contactName: 'Yetkili adı soyadı',
+  phone: 'Telefon',
+  email: 'E-posta',
+  address: 'Adres',
+  label: 'Adres başlığı',
+  line: 'Açık adres',
+  district: 'İlçe',
+  city: 'İl',
+  postcode: 'Posta kodu',
+  reason: 'Gerekçe',
+  optionalReason: 'Gerekçe (isteğe bağlı)',
+};

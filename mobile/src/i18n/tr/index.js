@@ -1,0 +1,17 @@
+export { account } from './account';
+export { admin } from './admin';
+export { cart } from './cart';
+export { centres } from './centres';
+export { checkout } from './checkout';
+export { common } from './common';
+export { centreConsole as console } from './console';
+export { dates } from './dates';
+export { fieldErrors } from './fieldErrors';
+export { fields } from './fields';
+export { labels } from './labels';
+export { membership } from './membership';
+export { orders } from './orders';
+export { payment } from './payment';
+export { refusals } from './refusals';
+export { search } from './search';
+export { welcome } from './welcome';

@@ -1,0 +1,10 @@
+import { StatusScreen } from '../screens/membership/StatusScreen';
+import { Stack, stackProps } from './navigators';
+
+export function ApplicantNavigator() {
+  return (
+    <Stack.Navigator {...stackProps}>
+      <Stack.Screen name="Status" component={StatusScreen} />
+    </Stack.Navigator>
+  );
+}

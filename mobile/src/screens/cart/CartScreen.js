@@ -1,0 +1,9 @@
+import { AccountRows, Screen } from '../../components';
+
+export function CartScreen() {
+  return (
+    <Screen title="Cart">
+      <AccountRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { AccountRows, Screen } from '../../components';
+
+export function StatusScreen() {
+  return (
+    <Screen title="Status">
+      <AccountRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { AccountRows, Screen } from '../../components';
+
+export function OrderScreen() {
+  return (
+    <Screen back title="Order">
+      <AccountRows />
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './libraries';
+export * from './tokens';
