@@ -1,0 +1,119 @@
+// The rule for each cell. Each reader returns the value to store, or a Problem.
+import {
+  foldText,
+  fromKurus,
+  LIMITS,
+  MAX_UNIT_PRICE,
+  normalisePartNumber,
+  toKurus,
+} from '@otobanko/shared';
+import { toUnits } from './numbers.js';
+import { cite } from './text.js';
+
+const MAX_KURUS = toKurus(MAX_UNIT_PRICE);
+const MAX_QUANTITY = 999_999_999n;
+
+const LIRA =
+  /^(?:(?:try|trl|ytl|t\.?l|₺|(?:turk |turkish )?lira(?:si)?|949)[ .()/-]*)*$/;
+const LIRA_SIGN = /^([-(]?) ?(?:₺|TL|TRY) ?| ?(?:₺|TL\.?|TRY)$/i;
+const FOREIGN_SIGN = /[€$£¥]|eur|avro|usd|dolar|gbp|chf/i;
+const PIECES = / ?(?:adet|adt?|pcs?|pieces?|ea|units?)\.?$/i;
+
+// ="0012" and '0012 keep a spreadsheet from dropping the zeros.
+const TEXT_GUARDS = /^=?["']|["']$/g;
+// 1,14279E+10, 11427953129.0, 11,427,953,129 and #N/A. Real numbers look like 5E0807221 and 1109.E5.
+const MANGLED =
+  /^(?:\d(?:[.,]\d+E\+?|E\+)\d{1,2}|\d{5,}[.,]00?|[\d.]+(?:,[\d.]+)+|#\D+0?!?)$/i;
+
+/** Why a row cannot be loaded. Returned, not thrown: a file may hold a million. */
+export class Problem {
+  constructor(cause) {
+    this.cause = cause;
+  }
+}
+
+const missing = name => new Problem(`The row has no ${name}.`);
+const wrong = (name, text, fault) =>
+  new Problem(`The ${name} ${cite(text)} ${fault}.`);
+const tooLong = (name, text, limit) =>
+  wrong(name, text, `is longer than ${limit} characters`);
+
+export function readPartNumber(text) {
+  const bare = text.replace(TEXT_GUARDS, '');
+  if (MANGLED.test(bare)) {
+    return wrong(
+      'part number',
+      text,
+      'was mangled by a spreadsheet. Format the column as text, and export it again',
+    );
+  }
+  const partNumber = normalisePartNumber(bare);
+  if (!partNumber) return missing('part number');
+  if (partNumber.length < LIMITS.partNumberMin) {
+    return wrong(
+      'part number',
+      text,
+      `is shorter than the ${LIMITS.partNumberMin} characters that a search needs`,
+    );
+  }
+  return partNumber.length > LIMITS.partNumberMax
+    ? tooLong('part number', text, LIMITS.partNumberMax)
+    : partNumber;
+}
+
+export function readBrandKey(text) {
+  if (text.length > LIMITS.name) return tooLong('brand', text, LIMITS.name);
+  return foldText(text) || missing('brand');
+}
+
+export const readDescription = text =>
+  text.length > LIMITS.text ? tooLong('description', text, LIMITS.text) : text;
+
+export const readCurrency = text =>
+  LIRA.test(foldText(text)) ? text : wrong('currency', text, 'is not lira');
+
+export const withoutLiraSign = text => text.replace(LIRA_SIGN, '$1');
+export const withoutPieces = text => text.replace(PIECES, '');
+
+function settle(name, text, number, decimalMark) {
+  if (!text) return missing(name);
+  if (!number) return wrong(name, text, 'is not a number');
+  if (!number.byMark) return number;
+  return (
+    number.byMark[decimalMark] ??
+    wrong(
+      name,
+      text,
+      "is ambiguous: the file's other numbers do not settle whether it has thousands or decimals. Write it without a thousands separator",
+    )
+  );
+}
+
+export function readPrice(text, number, decimalMark) {
+  if (!number && FOREIGN_SIGN.test(text))
+    return wrong('price', text, 'is not in lira');
+  const price = settle('price', text, number, decimalMark);
+  if (price instanceof Problem) return price;
+
+  const kurus = toUnits(price, 2);
+  if (price.isNegative || kurus === 0n)
+    return wrong('price', text, 'is not above zero');
+  if (kurus === undefined)
+    return wrong('price', text, 'has more than two decimals');
+  return kurus > MAX_KURUS
+    ? wrong('price', text, `is above ${MAX_UNIT_PRICE}`)
+    : fromKurus(kurus);
+}
+
+export function readQuantity(text, number, decimalMark) {
+  const quantity = settle('quantity', text, number, decimalMark);
+  if (quantity instanceof Problem) return quantity;
+  if (quantity.isNegative) return 0;
+
+  const pieces = toUnits(quantity, 0);
+  if (pieces === undefined)
+    return wrong('quantity', text, 'is not a whole number');
+  return pieces > MAX_QUANTITY
+    ? wrong('quantity', text, 'is too large')
+    : Number(pieces);
+}

@@ -1,0 +1,133 @@
+import { foldText } from '@otobanko/shared';
+import {
+  Problem,
+  readBrandKey,
+  readCurrency,
+  readDescription,
+  readPartNumber,
+  readPrice,
+  readQuantity,
+  withoutLiraSign,
+  withoutPieces,
+} from './cells.js';
+import { DECIMAL_MARKS, UNSETTLED } from './numbers.js';
+import { cite, tidy } from './text.js';
+
+const TOTAL = /^(genel|ara|grand|sub)?(toplam|totals?)(tl|try|adet|kalem)*$/;
+// The cells that an unquoted 2349,90 falls into, with a filled one after them.
+const SPLIT_PRICE = /^\d+(\.\d{3})*\t\d\d?\t.*\S/;
+const MAX_REMEMBERED = 1000;
+
+/** For columns that repeat a few values on every row. */
+function remembering(read) {
+  const known = new Map();
+  return text => {
+    if (known.size > MAX_REMEMBERED) known.clear();
+    return known.get(text) ?? known.set(text, read(text)).get(text);
+  };
+}
+
+const isProblem = value => value instanceof Problem;
+const unlessProblem = value => (isProblem(value) ? undefined : value);
+
+/** Turns the records under a header into rows of stock. */
+export class RowReader {
+  #header;
+  #numbers;
+  #defaultBrand;
+  #readBrandKey = remembering(readBrandKey);
+  #readCurrency = remembering(readCurrency);
+
+  constructor(header, numbers, defaultBrand = '') {
+    this.#header = header;
+    this.#numbers = numbers;
+    this.#defaultBrand = defaultBrand;
+  }
+
+  /** False for empty rows, totals, and the header repeated on each page of a report. */
+  holdsStock({ cells }) {
+    if (/\d/.test(cells[this.#header.columns.partNumber])) return true;
+    const text = tidy(cells.join(''));
+    return (
+      text !== '' &&
+      text !== tidy(this.#header.cells.join('')) &&
+      !TOTAL.test(foldText(text).replace(/\P{L}/gu, ''))
+    );
+  }
+
+  /**
+   * The record's one row or, if it holds a number like "1.355", a row for each `decimalMark`
+   * that the file may turn out to have. A bad row has a `cause`, and as much of its key as is sure.
+   */
+  read({ line, cells }) {
+    const { columns } = this.#header;
+    const shift = this.#findShift(cells);
+    const partNumber = readPartNumber(tidy(cells[columns.partNumber]));
+    const brand = tidy(cells[columns.brand]) || this.#defaultBrand;
+    const brandKey = shift ?? this.#readBrandKey(brand);
+    const description = readDescription(tidy(cells[columns.description]));
+    const currency = this.#readCurrency(tidy(cells[columns.currency]));
+    const priceText = tidy(cells[columns.price]);
+    const quantityText = tidy(cells[columns.quantity]);
+    const price = this.#numbers.read(withoutLiraSign(priceText));
+    const pieces = this.#numbers.read(withoutPieces(quantityText));
+
+    const rowFor = decimalMark => {
+      const unitPrice = readPrice(priceText, price, decimalMark);
+      const quantity = readQuantity(quantityText, pieces, decimalMark);
+      const problem = [
+        shift,
+        partNumber,
+        brandKey,
+        description,
+        currency,
+        unitPrice,
+        quantity,
+      ].find(isProblem);
+      return problem
+        ? {
+            line,
+            decimalMark,
+            partNumber: unlessProblem(partNumber),
+            brandKey: unlessProblem(brandKey),
+            cause: problem.cause,
+          }
+        : {
+            line,
+            decimalMark,
+            partNumber,
+            brandKey,
+            brand,
+            description,
+            unitPrice,
+            quantity,
+          };
+    };
+    return price?.byMark || pieces?.byMark
+      ? [...DECIMAL_MARKS, UNSETTLED].map(rowFor)
+      : [rowFor()];
+  }
+
+  /** A separator inside an unquoted cell pushes the cells after it under the wrong headings. */
+  #findShift(cells) {
+    const { width, delimiter, columns } = this.#header;
+    if (cells.length <= width) return undefined;
+
+    const advice = 'Put quotes around a cell that holds the separator.';
+    const extra = cells.slice(width).find(tidy);
+    if (extra)
+      return new Problem(
+        `The row has a filled cell, ${cite(extra)}, beyond the header. ${advice}`,
+      );
+
+    const mayBeSplit =
+      delimiter === ',' &&
+      cells.length > this.#header.cells.length &&
+      SPLIT_PRICE.test(cells.slice(columns.price).join('\t'));
+    return mayBeSplit
+      ? new Problem(
+          `The row has more cells than the header, and its price may be split at a decimal comma. ${advice}`,
+        )
+      : undefined;
+  }
+}
