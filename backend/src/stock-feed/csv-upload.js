@@ -15,7 +15,7 @@ async function* bodyOf(request) {
   }
 }
 
-/** The request's body as `{bytes, encoding}`, not yet received. */
+/** `{centre, bytes, encoding}`: the sender as `FeedKeyGuard` found it, and its file, not yet received. */
 export const CsvUpload = createParamDecorator((_, context) => {
   const request = context.switchToHttp().getRequest();
   const { 'content-type': type, 'content-length': length } = request.headers;
@@ -28,6 +28,7 @@ export const CsvUpload = createParamDecorator((_, context) => {
     throw new Refusal('invalid', { errors: { dryRun: 'required' } });
   if (Number(length) > MAX_BYTES) throw fileTooLarge();
   return {
+    centre: request.centre,
     bytes: bodyOf(request),
     encoding: /charset="?([^";]+)/i.exec(type)?.[1],
   };

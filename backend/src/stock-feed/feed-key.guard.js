@@ -16,7 +16,7 @@ export class FeedKeyGuard {
     const feedKey = bearerOf(request);
     const centre = feedKey && (await this.centres.findByFeedKey(feedKey));
     if (!centre) throw new Refusal('wrong_feed_key');
-    request.actor = { serviceCentreId: centre.id };
+    request.centre = centre;
     return true;
   }
 }

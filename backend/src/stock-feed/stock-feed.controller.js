@@ -8,7 +8,7 @@ import {
   UseGuards,
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiBody, ApiConsumes } from '@nestjs/swagger';
-import { Actor, Public } from '../common/access.js';
+import { Public } from '../common/access.js';
 import { CsvUpload } from './csv-upload.js';
 import { FeedKeyGuard } from './feed-key.guard.js';
 import { StockFeedService } from './stock-feed.service.js';
@@ -32,16 +32,16 @@ export class StockFeedController {
 
   @Put()
   @ApiBody(STOCK_FILE)
-  @Bind(Actor(), CsvUpload(), Query({ schema: feedQuery }))
-  replace(actor, { bytes, encoding }, query) {
-    return this.feed.load(actor.serviceCentreId, bytes, { ...query, encoding });
+  @Bind(CsvUpload(), Query({ schema: feedQuery }))
+  replace({ centre, bytes, encoding }, query) {
+    return this.feed.load(centre, bytes, { ...query, encoding });
   }
 
   @Patch()
   @ApiBody(STOCK_FILE)
-  @Bind(Actor(), CsvUpload(), Query({ schema: feedQuery }))
-  merge(actor, { bytes, encoding }, query) {
-    return this.feed.load(actor.serviceCentreId, bytes, {
+  @Bind(CsvUpload(), Query({ schema: feedQuery }))
+  merge({ centre, bytes, encoding }, query) {
+    return this.feed.load(centre, bytes, {
       ...query,
       encoding,
       merge: true,

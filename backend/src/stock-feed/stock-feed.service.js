@@ -39,24 +39,23 @@ export class StockFeedService {
   }
 
   /** Loads a CSV file, given as an iterable of bytes, whole or not at all. Returns the report. */
-  load(centreId, source, { onProgress, ...options } = {}) {
-    return this.#queue.admit(centreId, () =>
+  load({ id, brands }, source, { encoding, brand, onProgress, ...options }) {
+    return this.#queue.admit(id, () =>
       withSpooled(source, (bytes, size) => {
-        const file = new StockFile(reporting(bytes, size, onProgress), options);
+        const file = new StockFile(reporting(bytes, size, onProgress), {
+          encoding,
+          brand,
+          centreBrands: brands,
+        });
         return this.#queue.inTurn(() =>
-          this.db.transaction(trx => this.#load(trx, centreId, file, options)),
+          this.db.transaction(trx => this.#load(trx, id, file, options)),
         );
       }),
     );
   }
 
-  async #load(
-    trx,
-    centreId,
-    file,
-    { merge, dryRun, skipBadRows, allowShrink },
-  ) {
-    const { brands } = await this.centres.get(trx, centreId);
+  async #load(trx, centreId, file, options) {
+    const { merge, dryRun, skipBadRows, allowShrink } = options;
     const problems = await this.#stage(trx, file);
     if (problems.problemCount > 0 && !skipBadRows)
       throw new Refusal('stock_refused', problems);
@@ -68,6 +67,7 @@ export class StockFeedService {
     if (changes.removed > 0 && !allowShrink)
       await this.#assertNotHalved(trx, centreId, changes.removed);
 
+    const { brands } = await this.centres.get(trx, centreId);
     const otherBrands = await this.staged.otherBrands(
       trx,
       brands.map(foldText),

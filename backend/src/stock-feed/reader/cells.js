@@ -10,6 +10,7 @@ import {
 import { toUnits } from './numbers.js';
 import { cite } from './text.js';
 
+const DECIMALS = { price: 2, quantity: 0 };
 const MAX_KURUS = toKurus(MAX_UNIT_PRICE);
 const MAX_QUANTITY = 999_999_999n;
 
@@ -24,6 +25,8 @@ const TEXT_GUARDS = /^=?["']|["']$/g;
 // 1,14279E+10, 11427953129.0, 11,427,953,129 and #N/A. Real numbers look like 5E0807221 and 1109.E5.
 const MANGLED =
   /^(?:\d(?:[.,]\d+E\+?|E\+)\d{1,2}|\d{5,}[.,]00?|[\d.]+(?:,[\d.]+)+|#\D+0?!?)$/i;
+
+const PART_NUMBER = /^[\p{sc=Latin}\d][\p{sc=Latin}\d/\\+_*#&=:,()]*$/u;
 
 /** Why a row cannot be loaded. Returned, not thrown: a file may hold a million. */
 export class Problem {
@@ -49,6 +52,12 @@ export function readPartNumber(text) {
   }
   const partNumber = normalisePartNumber(bare);
   if (!partNumber) return missing('part number');
+  if (!PART_NUMBER.test(partNumber))
+    return wrong(
+      'part number',
+      text,
+      'holds characters that no part number has',
+    );
   if (partNumber.length < LIMITS.partNumberMin) {
     return wrong(
       'part number',
@@ -61,9 +70,15 @@ export function readPartNumber(text) {
     : partNumber;
 }
 
-export function readBrandKey(text) {
+const lettersOf = text => foldText(text).replace(/[^\p{L}\d]/gu, '');
+
+/** In the centre's own spelling where it has one, so that "MERCEDES BENZ" is not hidden from buyers. */
+export function readBrand(text, brands) {
   if (text.length > LIMITS.name) return tooLong('brand', text, LIMITS.name);
-  return foldText(text) || missing('brand');
+  const letters = lettersOf(text);
+  if (!letters) return missing('brand');
+  const name = brands.find(brand => lettersOf(brand) === letters) ?? text;
+  return { name, key: foldText(name) };
 }
 
 export const readDescription = text =>
@@ -78,6 +93,12 @@ export const withoutPieces = text => text.replace(PIECES, '');
 function settle(name, text, number, decimalMark) {
   if (!text) return missing(name);
   if (!number) return wrong(name, text, 'is not a number');
+  if (number.sureDecimals < DECIMALS[name])
+    return wrong(
+      name,
+      text,
+      'may have been rounded by a spreadsheet. Write it in full',
+    );
   if (!number.byMark) return number;
   return (
     number.byMark[decimalMark] ??
@@ -95,7 +116,7 @@ export function readPrice(text, number, decimalMark) {
   const price = settle('price', text, number, decimalMark);
   if (price instanceof Problem) return price;
 
-  const kurus = toUnits(price, 2);
+  const kurus = toUnits(price, DECIMALS.price);
   if (price.isNegative || kurus === 0n)
     return wrong('price', text, 'is not above zero');
   if (kurus === undefined)
@@ -110,7 +131,7 @@ export function readQuantity(text, number, decimalMark) {
   if (quantity instanceof Problem) return quantity;
   if (quantity.isNegative) return 0;
 
-  const pieces = toUnits(quantity, 0);
+  const pieces = toUnits(quantity, DECIMALS.quantity);
   if (pieces === undefined)
     return wrong('quantity', text, 'is not a whole number');
   return pieces > MAX_QUANTITY

@@ -12,6 +12,18 @@ const notation = (thousands, decimal) =>
 const NOTATIONS = { ',': notation('.', ','), '.': notation(',', '.') };
 // -3, and as ledgers write it: 3- and (3).
 const NEGATIVE = /^[-−] ?(.+)$|^(.+)-$|^\((.+)\)$/;
+const SCIENTIFIC = /^(\d)(?:[.,](\d+))?E\+?(\d\d?)$/i;
+
+function readScientific([, first, rest = '', exponent], isNegative) {
+  const places = Number(exponent);
+  return {
+    isNegative,
+    whole: first + rest.slice(0, places).padEnd(places, '0'),
+    fraction: rest.slice(places),
+    // A spreadsheet shows 2349.90 as 2.35E+03, so only the digits that are written can be trusted.
+    sureDecimals: rest.length - places,
+  };
+}
 
 function readAs(mark, digits, isNegative) {
   const match = NOTATIONS[mark].exec(digits);
@@ -32,6 +44,9 @@ export class NumberReader {
   read(text) {
     const negative = NEGATIVE.exec(text);
     const digits = negative ? negative.findLast(Boolean).trim() : text;
+    const scientific = SCIENTIFIC.exec(digits);
+    if (scientific) return readScientific(scientific, Boolean(negative));
+
     const withComma = readAs(',', digits, Boolean(negative));
     const withPoint = readAs('.', digits, Boolean(negative));
 

@@ -1,7 +1,7 @@
 import { foldText } from '@otobanko/shared';
 import {
   Problem,
-  readBrandKey,
+  readBrand,
   readCurrency,
   readDescription,
   readPartNumber,
@@ -34,23 +34,25 @@ const unlessProblem = value => (isProblem(value) ? undefined : value);
 export class RowReader {
   #header;
   #numbers;
-  #defaultBrand;
-  #readBrandKey = remembering(readBrandKey);
-  #readCurrency = remembering(readCurrency);
+  #readBrand;
+  #readCurrency = remembering(cell => readCurrency(tidy(cell)));
 
-  constructor(header, numbers, defaultBrand = '') {
+  constructor(header, numbers, { brand = '', centreBrands }) {
     this.#header = header;
     this.#numbers = numbers;
-    this.#defaultBrand = defaultBrand;
+    this.#readBrand = remembering(cell =>
+      readBrand(tidy(cell) || brand, centreBrands),
+    );
   }
 
   /** False for empty rows, totals, and the header repeated on each page of a report. */
   holdsStock({ cells }) {
-    if (/\d/.test(cells[this.#header.columns.partNumber])) return true;
+    const { columns, cells: headings } = this.#header;
+    if (/\d/.test(cells[columns.partNumber])) return true;
     const text = tidy(cells.join(''));
     return (
-      text !== '' &&
-      text !== tidy(this.#header.cells.join('')) &&
+      Object.values(columns).some(index => tidy(cells[index])) &&
+      text !== tidy(headings.join('')) &&
       !TOTAL.test(foldText(text).replace(/\P{L}/gu, ''))
     );
   }
@@ -63,8 +65,7 @@ export class RowReader {
     const { columns } = this.#header;
     const shift = this.#findShift(cells);
     const partNumber = readPartNumber(tidy(cells[columns.partNumber]));
-    const brand = tidy(cells[columns.brand]) || this.#defaultBrand;
-    const brandKey = shift ?? this.#readBrandKey(brand);
+    const brand = shift ?? this.#readBrand(cells[columns.brand]);
     const description = readDescription(tidy(cells[columns.description]));
     const currency = this.#readCurrency(tidy(cells[columns.currency]));
     const priceText = tidy(cells[columns.price]);
@@ -78,7 +79,7 @@ export class RowReader {
       const problem = [
         shift,
         partNumber,
-        brandKey,
+        brand,
         description,
         currency,
         unitPrice,
@@ -89,15 +90,15 @@ export class RowReader {
             line,
             decimalMark,
             partNumber: unlessProblem(partNumber),
-            brandKey: unlessProblem(brandKey),
+            brandKey: unlessProblem(brand)?.key,
             cause: problem.cause,
           }
         : {
             line,
             decimalMark,
             partNumber,
-            brandKey,
-            brand,
+            brandKey: brand.key,
+            brand: brand.name,
             description,
             unitPrice,
             quantity,

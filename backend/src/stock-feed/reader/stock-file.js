@@ -8,13 +8,14 @@ import { RowReader } from './rows.js';
 /** One pass over a stock file, in constant memory: bytes → lines → records → rows. */
 export class StockFile {
   #lines;
-  #brand;
+  #options;
   #numbers = new NumberReader();
   rowCount = 0;
 
-  constructor(bytes, { encoding, brand }) {
-    this.#lines = readLines(bytes, encoding);
-    this.#brand = brand;
+  /** `options` are `{encoding, brand, centreBrands}`. */
+  constructor(bytes, options) {
+    this.#lines = readLines(bytes, options.encoding);
+    this.#options = options;
   }
 
   /** Final only once every row is read. */
@@ -26,7 +27,7 @@ export class StockFile {
   async *rows() {
     const { header, linesBelow } = await this.#readHeader();
     const records = new RecordReader(header);
-    const rows = new RowReader(header, this.#numbers, this.#brand);
+    const rows = new RowReader(header, this.#numbers, this.#options);
 
     const read = (lines, options) => {
       const stock = records
@@ -50,7 +51,7 @@ export class StockFile {
       if (done)
         throw top.length > 0 ? noHeader() : fileRefused('The file is empty.');
       top = top.concat(lines);
-      header = findHeader(top, { brand: this.#brand });
+      header = findHeader(top, this.#options);
     }
     return { header, linesBelow: top.filter(({ line }) => line > header.line) };
   }
