@@ -45,14 +45,17 @@ async function administer(url, sqlFor) {
   }
 }
 
+export const createDatabase = url =>
+  administer(
+    url,
+    name => `create database ${name} template template0 encoding 'UTF8'`,
+  );
+
 /** Creates the database if it is missing, migrates it, and returns a Knex on it. */
 export async function openDatabase(DATABASE_URL) {
   const db = await connect({ DATABASE_URL }).catch(async ({ cause }) => {
     if (cause.code !== NO_SUCH_DATABASE) throw explain(cause);
-    await administer(
-      DATABASE_URL,
-      name => `create database ${name} template template0 encoding 'UTF8'`,
-    );
+    await createDatabase(DATABASE_URL);
     return connect({ DATABASE_URL });
   });
   await migrate(db, { DATABASE_URL });

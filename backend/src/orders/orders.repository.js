@@ -1,7 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { OPEN_ORDER_STATUSES } from '@otobanko/shared';
 import { pageOf } from '../database/paging.js';
-import { containing, countByStatus, statement } from '../database/queries.js';
+import {
+  containing,
+  countByStatus,
+  prepared,
+  statement,
+} from '../database/queries.js';
 
 const SUMMARY = `
   orders.id, number, orders.business_id, centre_id, placed_by_user_id, users.name as placed_by_name,
