@@ -36,7 +36,6 @@ export const up = knex =>
     create index on businesses (status, submitted_at, id);
     create index on businesses (status, submitted_at, id) where flagged;
     create index on businesses (status, submitted_at, id) where resubmitted;
-    create index on businesses (status, flagged, resubmitted) where closed_at is null;
     create index on businesses using gin (search_text gin_trgm_ops) with (fastupdate = off);
 
     create table addresses (

@@ -1,16 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { BUSINESS_STATUSES } from '@otobanko/shared';
 import { pageOf } from '../database/paging.js';
-import { containing, statement } from '../database/queries.js';
+import { containing } from '../database/queries.js';
 import { searchTermsOf } from './search-text.js';
-
-const selectCounts = statement(
-  'select-review-counts',
-  `select ${BUSINESS_STATUSES.map(status => `count(*) filter (where status = '${status}')::int as ${status}`)},
-     count(*) filter (where status = 'pending' and flagged)::int as flagged,
-     count(*) filter (where status = 'pending' and resubmitted)::int as resubmitted
-   from businesses where closed_at is null`,
-);
 
 const summaries = db =>
   db('businesses')
@@ -48,9 +39,8 @@ export class ReviewRepository {
     return pageOf(query, { cursor, limit }, 'businesses.submittedAt');
   }
 
-  async count(db) {
-    const [counts] = await selectCounts(db, []);
-    return counts;
+  count(db) {
+    return db('reviewCounts').first();
   }
 
   findSummary(db, id) {

@@ -8,6 +8,8 @@ import {
   statement,
 } from '../database/queries.js';
 
+const WHOLE_NUMBER = /^ORD-\d{4}-\d{6,}$/i;
+
 const SUMMARY = `
   orders.id, number, orders.business_id, centre_id, placed_by_user_id, users.name as placed_by_name,
   delivery, subtotal, line_count, orders.status, payment_choice, payment_status, orders.created_at,
@@ -58,7 +60,9 @@ const detail = (db, scope, id) =>
 export class OrdersRepository {
   page(db, scope, { status, q, sort, ...paging }) {
     const query = summaries(db, status ? { ...scope, status } : scope);
-    if (q) query.whereLike('orders.searchText', containing(q));
+    // Most of a whole number's trigrams are in every order, so its own index is far quicker.
+    if (WHOLE_NUMBER.test(q)) query.where({ number: q.toUpperCase() });
+    else if (q) query.whereLike('orders.searchText', containing(q));
     return pageOf(
       query,
       paging,
