@@ -10,7 +10,7 @@ import {
 import { tidy } from '../../backend/src/stock-feed/reader/text.js';
 import { forAll } from '../support/properties.js';
 
-const kurus = fc.bigInt(1n, toKurus(MAX_UNIT_PRICE));
+const kurus = fc.integer({ min: 1, max: Number(toKurus(MAX_UNIT_PRICE)) });
 const format = fc
   .tuple(
     fc.constantFrom('tr', 'en', 'fr', 'de-CH'),
@@ -36,7 +36,9 @@ function readAll(texts) {
 
 describe('the number reader', () => {
   it('never misreads: a number is exact, or is left open only if it looks like 1.355', () => {
-    const wholeLira = fc.bigInt(1n, 999_999n).map(lira => lira * 100n);
+    const wholeLira = fc
+      .integer({ min: 1, max: 999_999 })
+      .map(lira => lira * 100);
     forAll(fc.oneof(kurus, wholeLira), format, (amount, write) => {
       const text = write(fromKurus(amount));
       assert.deepEqual(readAll([text]), [
@@ -47,7 +49,7 @@ describe('the number reader', () => {
 
   it('reads every number once any other, before or after it, shows the decimal mark', () => {
     forAll(fc.array(kurus), fc.array(kurus), format, (before, after, write) => {
-      const amounts = [...before, 234990n, ...after];
+      const amounts = [...before, 234990, ...after];
       assert.deepEqual(readAll(amounts.map(fromKurus).map(write)), amounts);
     });
   });
@@ -68,7 +70,7 @@ describe('the number reader', () => {
   it('rounds away no real fraction of a kuruş', () => {
     forAll(kurus, fc.integer({ min: 1, max: 999 }), (amount, more) =>
       assert.deepEqual(readAll(['0.50', `${fromKurus(amount)}${more}`]), [
-        50n,
+        50,
         undefined,
       ]),
     );

@@ -2,15 +2,14 @@ import { pipeline } from 'node:stream/promises';
 import { Injectable } from '@nestjs/common';
 import copyStreams from 'pg-copy-streams';
 
-// The reader leaves no tab or line break in a cell, so only backslashes need escaping.
-const cell = text => text?.replaceAll('\\', '\\\\') ?? '\\N';
-
 const copyLine = row =>
-  `${row.line}\t${cell(row.partNumber)}\t${cell(row.brandKey)}\t${cell(row.brand)}\t${cell(row.description)}\t` +
-  `${cell(row.unitPrice)}\t${row.quantity ?? 0}\t${cell(row.decimalMark)}\t${cell(row.cause)}\t${row.cause ? 'f' : 't'}\n`;
+  `${row.line}\t${row.partNumber ?? ''}\t${row.brandKey ?? ''}\t${row.brand ?? ''}\t${row.description ?? ''}\t` +
+  `${row.unitPrice ?? 0}\t${row.quantity ?? 0}\t${row.decimalMark ?? ''}\t${row.cause ?? ''}\t${!row.cause}\n`;
 
+// The reader leaves no tab or line break in a cell, so only backslashes need escaping.
 async function* copyText(batches) {
-  for await (const rows of batches) yield rows.map(copyLine).join('');
+  for await (const rows of batches)
+    yield rows.map(copyLine).join('').replaceAll('\\', '\\\\');
 }
 
 /** A file's rows, good and bad, in the table `staged_rows`, which lasts until the transaction ends. */
@@ -35,7 +34,9 @@ export class StagedRowsRepository {
 
   /** A row with a number like "1.355" was staged once for each decimal mark. */
   keepReadingsFor(trx, decimalMark) {
-    return trx('stagedRows').whereNot({ decimalMark }).delete();
+    return trx('stagedRows')
+      .whereNotIn('decimalMark', ['', decimalMark])
+      .delete();
   }
 
   /** Identical repeats of a part are dropped. If a repeat differs, none of the part's rows is good. */
@@ -57,7 +58,7 @@ export class StagedRowsRepository {
       ), conflicting as (
         select line, format('The same part is on line %s with another %s.', first_line, difference) as cause
         from repeats where difference is not null
-        union select first_line, null from repeats where difference is not null
+        union select first_line, '' from repeats where difference is not null
       )
       update staged_rows set is_good = false, cause = conflicting.cause
       from conflicting where conflicting.line = staged_rows.line`);
@@ -66,7 +67,7 @@ export class StagedRowsRepository {
   async firstProblems(trx, limit) {
     const rows = await trx('stagedRows')
       .select('line', 'cause', trx.raw('count(*) over ()::integer as total'))
-      .whereNotNull('cause')
+      .whereNot({ cause: '' })
       .orderBy('line')
       .limit(limit);
     return {

@@ -34,7 +34,7 @@ export class StockFeedRepository {
     const { rowCount } = await trx.raw(`
       delete from stock_changes using staged_rows bad
       where kind = 'removed' and not bad.is_good and bad.part_number = stock_changes.part_number
-        and coalesce(bad.brand_key = stock_changes.brand_key, true)`);
+        and bad.brand_key in ('', stock_changes.brand_key)`);
     return rowCount;
   }
 

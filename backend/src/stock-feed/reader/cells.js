@@ -7,16 +7,16 @@ import {
   normalisePartNumber,
   toKurus,
 } from '@otobanko/shared';
-import { toUnits } from './numbers.js';
+import { toUnits, UNSETTLED } from './numbers.js';
 import { cite } from './text.js';
 
 const DECIMALS = { price: 2, quantity: 0 };
-const MAX_KURUS = toKurus(MAX_UNIT_PRICE);
-const MAX_QUANTITY = 999_999_999n;
+const MAX_KURUS = Number(toKurus(MAX_UNIT_PRICE));
+const MAX_QUANTITY = 999_999_999;
 
 const LIRA =
   /^(?:(?:try|trl|ytl|t\.?l|₺|(?:turk |turkish )?lira(?:si)?|949)[ .()/-]*)*$/;
-const LIRA_SIGN = /^([-(]?) ?(?:₺|TL|TRY) ?| ?(?:₺|TL\.?|TRY)$/i;
+const PRICE = /^(?:₺|TL|TRY)? ?(.*?) ?(?:₺|TL\.?|TRY)?$/i;
 const FOREIGN_SIGN = /[€$£¥]|eur|avro|usd|dolar|gbp|chf/i;
 const PIECES = / ?(?:adet|adt?|pcs?|pieces?|ea|units?)\.?$/i;
 
@@ -26,7 +26,11 @@ const TEXT_GUARDS = /^=?["']|["']$/g;
 const MANGLED =
   /^(?:\d(?:[.,]\d+E\+?|E\+)\d{1,2}|\d{5,}[.,]00?|[\d.]+(?:,[\d.]+)+|#\D+0?!?)$/i;
 
+const ALREADY_NORMAL = /^[A-Z\d]+$/;
 const PART_NUMBER = /^[\p{sc=Latin}\d][\p{sc=Latin}\d/\\+_*#&=:,()]*$/u;
+
+const IS_AMBIGUOUS =
+  "is ambiguous: the file's other numbers do not settle whether it has thousands or decimals. Write it without a thousands separator";
 
 /** Why a row cannot be loaded. Returned, not thrown: a file may hold a million. */
 export class Problem {
@@ -41,7 +45,7 @@ const wrong = (name, text, fault) =>
 const tooLong = (name, text, limit) =>
   wrong(name, text, `is longer than ${limit} characters`);
 
-export function readPartNumber(text) {
+function cleanPartNumber(text) {
   const bare = text.replace(TEXT_GUARDS, '');
   if (MANGLED.test(bare)) {
     return wrong(
@@ -52,12 +56,14 @@ export function readPartNumber(text) {
   }
   const partNumber = normalisePartNumber(bare);
   if (!partNumber) return missing('part number');
-  if (!PART_NUMBER.test(partNumber))
-    return wrong(
-      'part number',
-      text,
-      'holds characters that no part number has',
-    );
+  return PART_NUMBER.test(partNumber)
+    ? partNumber
+    : wrong('part number', text, 'holds characters that no part number has');
+}
+
+export function readPartNumber(text) {
+  const partNumber = ALREADY_NORMAL.test(text) ? text : cleanPartNumber(text);
+  if (partNumber instanceof Problem) return partNumber;
   if (partNumber.length < LIMITS.partNumberMin) {
     return wrong(
       'part number',
@@ -87,10 +93,8 @@ export const readDescription = text =>
 export const readCurrency = text =>
   LIRA.test(foldText(text)) ? text : wrong('currency', text, 'is not lira');
 
-export const withoutLiraSign = text => text.replace(LIRA_SIGN, '$1');
-export const withoutPieces = text => text.replace(PIECES, '');
-
-function settle(name, text, number, decimalMark) {
+/** `check`s a number in whole kuruş or pieces. One like "1.355" gives `{byMark}`, with a result for each mark. */
+function readNumber(name, text, number, check) {
   if (!text) return missing(name);
   if (!number) return wrong(name, text, 'is not a number');
   if (number.sureDecimals < DECIMALS[name])
@@ -99,42 +103,42 @@ function settle(name, text, number, decimalMark) {
       text,
       'may have been rounded by a spreadsheet. Write it in full',
     );
-  if (!number.byMark) return number;
-  return (
-    number.byMark[decimalMark] ??
-    wrong(
-      name,
-      text,
-      "is ambiguous: the file's other numbers do not settle whether it has thousands or decimals. Write it without a thousands separator",
-    )
-  );
+  if (!number.byMark) return check(toUnits(number, DECIMALS[name]), text);
+
+  const byMark = { [UNSETTLED]: wrong(name, text, IS_AMBIGUOUS) };
+  for (const [mark, reading] of Object.entries(number.byMark))
+    byMark[mark] = readNumber(name, text, reading, check);
+  return { byMark };
 }
 
-export function readPrice(text, number, decimalMark) {
-  if (!number && FOREIGN_SIGN.test(text))
-    return wrong('price', text, 'is not in lira');
-  const price = settle('price', text, number, decimalMark);
-  if (price instanceof Problem) return price;
-
-  const kurus = toUnits(price, DECIMALS.price);
-  if (price.isNegative || kurus === 0n)
-    return wrong('price', text, 'is not above zero');
+function checkPrice(kurus, text) {
   if (kurus === undefined)
     return wrong('price', text, 'has more than two decimals');
+  if (kurus <= 0) return wrong('price', text, 'is not above zero');
   return kurus > MAX_KURUS
     ? wrong('price', text, `is above ${MAX_UNIT_PRICE}`)
     : fromKurus(kurus);
 }
 
-export function readQuantity(text, number, decimalMark) {
-  const quantity = settle('quantity', text, number, decimalMark);
-  if (quantity instanceof Problem) return quantity;
-  if (quantity.isNegative) return 0;
-
-  const pieces = toUnits(quantity, DECIMALS.quantity);
+function checkQuantity(pieces, text) {
   if (pieces === undefined)
     return wrong('quantity', text, 'is not a whole number');
   return pieces > MAX_QUANTITY
     ? wrong('quantity', text, 'is too large')
-    : Number(pieces);
+    : pieces;
+}
+
+export function readPrice(text, numbers) {
+  const number = numbers.read(PRICE.exec(text)[1]);
+  if (!number && FOREIGN_SIGN.test(text))
+    return wrong('price', text, 'is not in lira');
+  if (number?.isNegative || text.startsWith('-₺')) return checkPrice(0, text);
+  return readNumber('price', text, number, checkPrice);
+}
+
+export function readQuantity(text, numbers) {
+  const number = numbers.read(text.replace(PIECES, ''));
+  return number?.isNegative
+    ? 0
+    : readNumber('quantity', text, number, checkQuantity);
 }

@@ -7,10 +7,8 @@ import {
   readPartNumber,
   readPrice,
   readQuantity,
-  withoutLiraSign,
-  withoutPieces,
 } from './cells.js';
-import { DECIMAL_MARKS, UNSETTLED } from './numbers.js';
+import { DECIMAL_MARKS } from './numbers.js';
 import { cite, tidy } from './text.js';
 
 const TOTAL = /^(genel|ara|grand|sub)?(toplam|totals?)(tl|try|adet|kalem)*$/;
@@ -30,16 +28,51 @@ function remembering(read) {
 const isProblem = value => value instanceof Problem;
 const unlessProblem = value => (isProblem(value) ? undefined : value);
 
+/** A bad row has a `cause`, and as much of its part's key as is sure. */
+function toRow(line, values, decimalMark) {
+  const { partNumber, brand, description, currency } = values;
+  const unitPrice = values.unitPrice.byMark?.[decimalMark] ?? values.unitPrice;
+  const quantity = values.quantity.byMark?.[decimalMark] ?? values.quantity;
+  const problem = [
+    partNumber,
+    brand,
+    description,
+    currency,
+    unitPrice,
+    quantity,
+  ].find(isProblem);
+  return problem
+    ? {
+        line,
+        decimalMark,
+        partNumber: unlessProblem(partNumber),
+        brandKey: unlessProblem(brand)?.key,
+        cause: problem.cause,
+      }
+    : {
+        line,
+        decimalMark,
+        partNumber,
+        brandKey: brand.key,
+        brand: brand.name,
+        description,
+        unitPrice,
+        quantity,
+      };
+}
+
 /** Turns the records under a header into rows of stock. */
 export class RowReader {
   #header;
   #numbers;
   #readBrand;
+  #readQuantity;
   #readCurrency = remembering(cell => readCurrency(tidy(cell)));
 
   constructor(header, numbers, { brand = '', centreBrands }) {
     this.#header = header;
     this.#numbers = numbers;
+    this.#readQuantity = remembering(cell => readQuantity(tidy(cell), numbers));
     this.#readBrand = remembering(cell =>
       readBrand(tidy(cell) || brand, centreBrands),
     );
@@ -58,55 +91,25 @@ export class RowReader {
   }
 
   /**
-   * The record's one row or, if it holds a number like "1.355", a row for each `decimalMark`
-   * that the file may turn out to have. A bad row has a `cause`, and as much of its key as is sure.
+   * Adds the record's row to `rows` or, if it holds a number like "1.355", a row for
+   * each `decimalMark` that the file may turn out to have.
    */
-  read({ line, cells }) {
+  read({ line, cells }, rows) {
     const { columns } = this.#header;
-    const shift = this.#findShift(cells);
-    const partNumber = readPartNumber(tidy(cells[columns.partNumber]));
-    const brand = shift ?? this.#readBrand(cells[columns.brand]);
-    const description = readDescription(tidy(cells[columns.description]));
-    const currency = this.#readCurrency(tidy(cells[columns.currency]));
-    const priceText = tidy(cells[columns.price]);
-    const quantityText = tidy(cells[columns.quantity]);
-    const price = this.#numbers.read(withoutLiraSign(priceText));
-    const pieces = this.#numbers.read(withoutPieces(quantityText));
 
-    const rowFor = decimalMark => {
-      const unitPrice = readPrice(priceText, price, decimalMark);
-      const quantity = readQuantity(quantityText, pieces, decimalMark);
-      const problem = [
-        shift,
-        partNumber,
-        brand,
-        description,
-        currency,
-        unitPrice,
-        quantity,
-      ].find(isProblem);
-      return problem
-        ? {
-            line,
-            decimalMark,
-            partNumber: unlessProblem(partNumber),
-            brandKey: unlessProblem(brand)?.key,
-            cause: problem.cause,
-          }
-        : {
-            line,
-            decimalMark,
-            partNumber,
-            brandKey: brand.key,
-            brand: brand.name,
-            description,
-            unitPrice,
-            quantity,
-          };
+    const values = {
+      partNumber: readPartNumber(tidy(cells[columns.partNumber])),
+      brand: this.#findShift(cells) ?? this.#readBrand(cells[columns.brand]),
+      description: readDescription(tidy(cells[columns.description])),
+      currency: this.#readCurrency(cells[columns.currency]),
+      unitPrice: readPrice(tidy(cells[columns.price]), this.#numbers),
+      quantity: this.#readQuantity(cells[columns.quantity]),
     };
-    return price?.byMark || pieces?.byMark
-      ? [...DECIMAL_MARKS, UNSETTLED].map(rowFor)
-      : [rowFor()];
+    if (values.unitPrice.byMark || values.quantity.byMark) {
+      rows.push(...DECIMAL_MARKS.map(mark => toRow(line, values, mark)));
+    } else {
+      rows.push(toRow(line, values));
+    }
   }
 
   /** A separator inside an unquoted cell pushes the cells after it under the wrong headings. */

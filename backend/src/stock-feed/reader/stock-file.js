@@ -26,16 +26,19 @@ export class StockFile {
   /** Yields arrays of rows, as `RowReader` makes them. */
   async *rows() {
     const { header, linesBelow } = await this.#readHeader();
-    const records = new RecordReader(header);
-    const rows = new RowReader(header, this.#numbers, this.#options);
+    const recordReader = new RecordReader(header);
+    const rowReader = new RowReader(header, this.#numbers, this.#options);
 
     const read = (lines, options) => {
-      const stock = records
+      const stock = recordReader
         .read(lines, options)
-        .filter(record => rows.holdsStock(record));
+        .filter(record => rowReader.holdsStock(record));
       this.rowCount += stock.length;
       if (this.rowCount > MAX_ROWS) throw fileTooLarge();
-      return stock.flatMap(record => rows.read(record));
+
+      const rows = [];
+      for (const record of stock) rowReader.read(record, rows);
+      return rows;
     };
 
     yield read(linesBelow);

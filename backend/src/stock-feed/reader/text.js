@@ -1,16 +1,18 @@
 const MAX_CITED = 60;
 
 // Anything but Latin letters, digits and signs with single spaces between them.
-const NEEDS_TIDYING = /[^ -~¡-ſ]|^ | $| {2}/;
+const NEEDS_TIDYING = /[^ -~¡-ſ₺]| {2}/;
 
 /** A cell's text on one line, without padding or control characters. */
-export const tidy = (cell = '') =>
-  NEEDS_TIDYING.test(cell)
-    ? cell
+export function tidy(cell = '') {
+  const text = cell.trim();
+  return NEEDS_TIDYING.test(text)
+    ? text
         .normalize()
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim()
-    : cell;
+    : text;
+}
 
 /** A cell as a message quotes it. */
 export function cite(cell) {
