@@ -8,7 +8,8 @@ import { FormField } from './TextField';
 
 /**
  * A dialog whose `onConfirm` gets a reason, or undefined if it is `optional` and
- * left out. `presets` are `[{label, value}]`, and a tap fills the value in.
+ * left out. `presets` are `[{label, value}]`, and a tap fills the value in and
+ * tells `onPreset`.
  */
 export function ReasonDialog({
   label,
@@ -16,6 +17,7 @@ export function ReasonDialog({
   hint,
   presets,
   optional,
+  onPreset,
   onConfirm,
   children,
   ...dialog
@@ -39,9 +41,10 @@ export function ReasonDialog({
           label={t('common.usualReasons')}
           options={presets}
           value={typed}
-          onChange={reason =>
-            form.setValue('reason', reason, { shouldValidate: true })
-          }
+          onChange={reason => {
+            form.setValue('reason', reason, { shouldValidate: true });
+            onPreset?.(presets.find(preset => preset.value === reason));
+          }}
         />
       )}
       <FormField

@@ -6,6 +6,7 @@ export * from './Card';
 export * from './Chips';
 export * from './Choices';
 export * from './CodeEntry';
+export * from './ContactRows';
 export * from './Dialog';
 export * from './Dropdown';
 export * from './Facts';

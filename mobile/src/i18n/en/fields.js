@@ -12,6 +12,7 @@ export const fields = {
   district: 'District',
   city: 'City',
   postcode: 'Postcode',
+  subUserLimit: 'Sub-user limit',
   reason: 'Reason',
   optionalReason: 'Reason (optional)',
 };

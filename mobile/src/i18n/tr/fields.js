@@ -12,6 +12,7 @@ export const fields = {
   district: 'İlçe',
   city: 'İl',
   postcode: 'Posta kodu',
+  subUserLimit: 'Alt kullanıcı sınırı',
   reason: 'Gerekçe',
   optionalReason: 'Gerekçe (isteğe bağlı)',
 };
