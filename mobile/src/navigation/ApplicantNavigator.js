@@ -1,3 +1,4 @@
+import { EditApplicationScreen } from '../screens/membership/EditApplicationScreen';
 import { StatusScreen } from '../screens/membership/StatusScreen';
 import { Stack, stackProps } from './navigators';
 
@@ -5,6 +6,7 @@ export function ApplicantNavigator() {
   return (
     <Stack.Navigator {...stackProps}>
       <Stack.Screen name="Status" component={StatusScreen} />
+      <Stack.Screen name="EditApplication" component={EditApplicationScreen} />
     </Stack.Navigator>
   );
 }
