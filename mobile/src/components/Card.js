@@ -26,14 +26,17 @@ export function Card({
           <Text variant="heading" role="heading">
             {title}
           </Text>
-          {action && (
-            <Button variant="link" style={styles.action} {...action} />
-          )}
+          {action && <CardAction {...action} />}
         </Row>
       )}
       {children}
     </Box>
   );
+}
+
+/** A link that ends a line of a card, and makes the line no taller. */
+export function CardAction(props) {
+  return <Button variant="link" style={styles.action} {...props} />;
 }
 
 /** Says where the user stands. `progress` runs from 0 to 1. */

@@ -8,10 +8,12 @@ import { Text } from './Text';
 
 /**
  * Asks for a decision, within reach of the thumb. It is open while rendered.
- * With `hasInput`, a stray tap outside does not throw the typing away.
+ * `subject` names the record in question. With `hasInput`, a stray tap outside
+ * does not throw the typing away.
  */
 export function Dialog({
   title,
+  subject,
   message,
   confirmLabel,
   cancelLabel,
@@ -42,6 +44,7 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
+            {subject ? <Text variant="strong">{subject}</Text> : null}
             {message ? <Text>{message}</Text> : null}
             {children}
           </ScrollView>

@@ -1,4 +1,5 @@
 import { formatMoney } from '@otobanko/shared';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import { Row } from './Layout';
@@ -23,6 +24,20 @@ export function FactTiles({ facts, large }) {
         </View>
       ))}
     </View>
+  );
+}
+
+/** A deleted account leaves no tax ID, and then nothing is drawn. */
+export function TaxTiles({ business: { taxId, taxOffice } }) {
+  const { t } = useTranslation();
+  if (!taxId) return null;
+  return (
+    <FactTiles
+      facts={[
+        { label: t('fields.taxId'), value: taxId },
+        { label: t('fields.taxOffice'), value: taxOffice },
+      ]}
+    />
   );
 }
 

@@ -10,10 +10,18 @@ const LET_ROWS_SHIFT = { disabled: true };
 const Gap = () => <View style={styles.gap} />;
 
 /**
- * Draws a `usePagedQuery` in all its states, under `filters`, which stay put.
- * `empty` holds the props of the empty state. Rows are recycled, so they keep no state.
+ * Draws a `usePagedQuery` in all its states, under `filters`, which stay put, and
+ * an `intro`, which scrolls away. `empty` holds the props of the empty state.
+ * Rows are recycled, so they keep no state.
  */
-export function PagedList({ query, renderItem, filters, empty, ...props }) {
+export function PagedList({
+  query,
+  renderItem,
+  filters,
+  intro,
+  empty,
+  ...props
+}) {
   const refreshControl = useRefreshControl(query.refetch);
 
   function loadMore() {
@@ -25,6 +33,7 @@ export function PagedList({ query, renderItem, filters, empty, ...props }) {
       {filters && <View style={styles.filters}>{filters}</View>}
       {query.items.length === 0 ? (
         <Page onRefresh={query.refetch}>
+          {intro}
           <QueryView query={query}>{() => <EmptyState {...empty} />}</QueryView>
         </Page>
       ) : (
@@ -33,6 +42,9 @@ export function PagedList({ query, renderItem, filters, empty, ...props }) {
           keyExtractor={item => item.id}
           renderItem={({ item }) => renderItem(item)}
           ItemSeparatorComponent={Gap}
+          ListHeaderComponent={
+            intro ? <View style={styles.intro}>{intro}</View> : null
+          }
           ListFooterComponent={<NextPage query={query} onRetry={loadMore} />}
           onEndReached={loadMore}
           onEndReachedThreshold={1.5}
@@ -60,5 +72,6 @@ const styles = StyleSheet.create({
   filters: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
   rows: { padding: spacing.lg },
   filteredRows: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  intro: { marginBottom: spacing.md },
   gap: { height: spacing.md },
 });

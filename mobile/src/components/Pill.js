@@ -67,6 +67,11 @@ export function PaymentPill({ status }) {
   );
 }
 
+export function UserPill({ user: { active, lastSignInAt } }) {
+  const standing = lastSignInAt ? 'active' : 'invited';
+  return <StatusPill status={active ? standing : 'inactive'} />;
+}
+
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',

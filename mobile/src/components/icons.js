@@ -13,3 +13,9 @@ export const BUSINESS_TYPE_ICONS = {
   fleet: 'car-multiple',
   other: 'domain',
 };
+
+export const PAYMENT_MODE_ICONS = {
+  none: 'credit-card-off-outline',
+  optional: 'credit-card-outline',
+  required: 'credit-card-check-outline',
+};

@@ -4,6 +4,7 @@ export * from './useAbout';
 export * from './useAddresses';
 export * from './useCommand';
 export * from './useDates';
+export * from './useLoadedLists';
 export * from './useOffline';
 export * from './useOpenLink';
 export * from './useSchemaForm';

@@ -19,12 +19,14 @@ function showFieldErrors(form, errors = {}) {
  * once offline, and is ignored while an earlier run is under way.
  *
  * A failure goes to its handler in `refusals` (by code), else under the fields
- * of `form`, else into a toast.
+ * of `form`, else into a toast. `onConflict` follows the toast when someone else
+ * acted first, so that a dialog whose question is void can close.
  */
 export function useCommand({
   send,
   success,
   onSuccess,
+  onConflict,
   invalidates = [],
   refusals = {},
   form,
@@ -50,6 +52,7 @@ export function useCommand({
       if (refusals[failure.code]) return refusals[failure.code](failure, input);
       if (form && showFieldErrors(form, failure.errors)) return;
       toast.showError(errorMessage(t, failure));
+      if (failure.status === 409) onConflict?.();
     },
     // A refusal often means that the screen is out of date, so it refreshes too.
     onSettled() {

@@ -1,5 +1,7 @@
 export const common = {
+  anyStatus: 'All',
   back: 'Back',
+  call: 'Call {{phone}}',
   cancel: 'Cancel',
   choose: 'Choose',
   clear: 'Clear',
@@ -10,6 +12,7 @@ export const common = {
   loadFailed: 'This could not be loaded',
   privacyNotice: 'Privacy notice',
   retry: 'Try again',
+  statusFilter: 'Status',
   usualReasons: 'Usual reasons',
   cannotOpen: 'No app on this phone opens {{address}}.',
   retryAfter_one: 'Too many tries. Try again in a minute.',

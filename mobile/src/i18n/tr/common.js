@@ -1,5 +1,7 @@
 export const common = {
+  anyStatus: 'Tümü',
   back: 'Geri',
+  call: 'Ara: {{phone}}',
   cancel: 'Vazgeç',
   choose: 'Seçin',
   clear: 'Temizle',
@@ -10,6 +12,7 @@ export const common = {
   loadFailed: 'Yüklenemedi',
   privacyNotice: 'Aydınlatma metni',
   retry: 'Tekrar dene',
+  statusFilter: 'Durum',
   usualReasons: 'Sık kullanılan gerekçeler',
   cannotOpen: 'Bu telefonda {{address}} için uygun bir uygulama yok.',
   retryAfter_one: 'Çok fazla deneme yapıldı. Bir dakika sonra tekrar deneyin.',
