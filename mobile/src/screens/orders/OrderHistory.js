@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Text, Timeline } from '../../components';
+import { useDates } from '../../hooks';
+
+const ENDING_TONES = {
+  completed: 'good',
+  rejected: 'bad',
+  cancelled: 'neutral',
+};
+
+export function OrderHistory({ events }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  return (
+    <Card title={t('orders.history')}>
+      {events.length === 0 ? (
+        <Text variant="small">{t('orders.noEvents')}</Text>
+      ) : (
+        <Timeline
+          entries={events.map(({ to, reason, at }) => ({
+            key: to,
+            title: t([`orders.event.${to}`, `labels.status.${to}`]),
+            body: reason,
+            caption: dates.recent(at),
+            tone: ENDING_TONES[to],
+          }))}
+        />
+      )}
+    </Card>
+  );
+}
