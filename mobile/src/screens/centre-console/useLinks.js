@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { queryKeys } from '../../api/queryKeys';
+import {
+  useApi,
+  useCommand,
+  useLoadedLists,
+  usePagedQuery,
+  useScreenQuery,
+} from '../../hooks';
+
+export function useLinks(status) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: queryKeys.links.list({ status }),
+    fetchPage: page => api.links.list({ status, ...page }),
+    poll: true,
+  });
+}
+
+/** How many of the centre's links stand in each status, once known. */
+export function useLinkCounts() {
+  const api = useApi();
+  return useScreenQuery({
+    queryKey: queryKeys.links.counts,
+    queryFn: async () => (await api.links.list({ limit: 1 })).counts,
+    poll: true,
+  }).data;
+}
+
+/** `run` takes `{link, action, reason?}`. */
+export function useLinkDecision(onDone) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const lists = useLoadedLists();
+  return useCommand({
+    send: ({ link, ...decision }) => api.links.decide(link.id, decision),
+    success: ({ business }, { action }) =>
+      t(`console.links.${action}.done`, { name: business.name }),
+    invalidates: [queryKeys.links.all],
+    onSuccess({ id }) {
+      lists.remove(queryKeys.links.lists, id);
+      onDone();
+    },
+    onConflict: onDone,
+  });
+}
