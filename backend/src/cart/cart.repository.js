@@ -39,7 +39,8 @@ const replaceItems = statement(
 
 const removeItems = statement(
   'remove-cart-items',
-  'delete from cart_items where user_id = ? and id = any(?)',
+  `with removed as (delete from cart_items where user_id = :userId and id = any(:ids))
+   update carts set version = version + 1 where user_id = :userId`,
 );
 
 @Injectable()
@@ -74,7 +75,7 @@ export class CartRepository {
   }
 
   removeItems(trx, userId, ids) {
-    return removeItems(trx, [userId, ids]);
+    return removeItems(trx, { userId, ids });
   }
 
   remove(trx, userIds) {

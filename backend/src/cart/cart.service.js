@@ -40,9 +40,8 @@ export class CartService {
     return items;
   }
 
-  async takeOut(trx, userId, ids) {
-    await this.repository.removeItems(trx, userId, ids);
-    await this.repository.raiseVersion(trx, userId);
+  takeOut(trx, userId, ids) {
+    return this.repository.removeItems(trx, userId, ids);
   }
 
   removeAllOf(trx, users) {

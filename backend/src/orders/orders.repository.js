@@ -30,6 +30,14 @@ const selectLines = statement(
    from order_lines where order_id = any(?) order by order_id, position`,
 );
 
+const insertLines = statement(
+  'insert-order-lines',
+  `insert into order_lines (order_id, cart_user_id, cart_item_id, part_number, brand, description,
+     quantity, unit_price, line_total, position)
+   select ?, ?, * from rows from (json_to_recordset(?) as ("cartItemId" uuid, "partNumber" text,
+     brand text, description text, quantity int, "unitPrice" numeric, "lineTotal" numeric)) with ordinality`,
+);
+
 const selectEvents = statement(
   'select-status-events',
   'select "from", "to", by_user_id, reason, at from status_events where order_id = ? order by id',
@@ -110,14 +118,7 @@ export class OrdersRepository {
 
   async insert(trx, order, lines) {
     const [{ id }] = await trx('orders').insert(order, ['id']);
-    await trx('orderLines').insert(
-      lines.map((line, position) => ({
-        ...line,
-        position,
-        orderId: id,
-        cartUserId: order.placedByUserId,
-      })),
-    );
+    await insertLines(trx, [id, order.placedByUserId, JSON.stringify(lines)]);
     return id;
   }
 
