@@ -19,4 +19,12 @@ export class JobsRepository {
         select locked_by from graphile_worker.jobs where locked_at < now() - interval '2 minutes'
       ))`);
   }
+
+  /** A job that is out of tries would otherwise stay for ever, and a mail's personal details with it. */
+  removeGivenUp(db) {
+    return db.raw(`
+      select count(*) from graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null
+      ))`);
+  }
 }

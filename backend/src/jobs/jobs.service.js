@@ -25,6 +25,7 @@ export class JobsService {
     this.settings = settings;
     this.logger = logger;
     this.everyMinute(() => repository.unlockAbandoned(db));
+    this.everyMinute(() => repository.removeGivenUp(db));
   }
 
   handle(task, handler) {
@@ -42,6 +43,11 @@ export class JobsService {
 
   /** Only the server works the queue. Operator commands just add to it. */
   async start() {
+    // The queue does not await its own "job done" query, so a connection lost just then would
+    // end the process. The job stays locked instead, until the sweep frees it.
+    process.on('unhandledRejection', err =>
+      this.logger.error({ err }, 'background work failed'),
+    );
     this.#runner = await run({
       connectionString: this.settings.DATABASE_URL,
       concurrency: CONCURRENCY,
