@@ -60,10 +60,9 @@ export class LimitsService {
       });
   }
 
-  /** Refuses if the allowance is gone, and counts nothing. */
-  async assertLeft(rate, key) {
-    const count = await this.#limiters[rate].get(this.#storedKey(rate, key));
-    if (count?.remainingPoints === 0) throw tooFast(count);
+  /** Gives back a use that turned out not to count. */
+  async refund(rate, key) {
+    await this.#limiters[rate].reward(this.#storedKey(rate, key));
   }
 
   #storedKey(rate, key) {

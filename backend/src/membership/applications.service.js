@@ -157,17 +157,19 @@ export class ApplicationsService {
     };
   }
 
-  /** A transaction that may meet a taken tax ID. Each such answer tells who is a member, so they are rationed. */
+  /**
+   * A transaction that may meet a taken tax ID. Each such answer tells who is a member, so they
+   * are rationed. The ration is spent in advance, or a burst of parallel tries would outrun it.
+   */
   async #claimingTaxId(email, work) {
-    await this.limits.assertLeft('DUPLICATES_PER_DAY', email);
-    try {
-      return await this.db.transaction(work);
-    } catch (error) {
-      if (error.constraint !== 'one_business_per_tax_id') throw error;
-      await this.limits.spend('DUPLICATES_PER_DAY', email);
+    await this.limits.spend('DUPLICATES_PER_DAY', email);
+    const claim = this.db.transaction(work);
+    const [{ reason }] = await Promise.allSettled([claim]);
+    if (reason?.constraint === 'one_business_per_tax_id')
       throw new Refusal('duplicate_tax_id', {
         supportEmail: this.supportEmail,
       });
-    }
+    await this.limits.refund('DUPLICATES_PER_DAY', email);
+    return claim;
   }
 }
