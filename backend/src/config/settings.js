@@ -1,10 +1,8 @@
-import { isIP } from 'node:net';
 import { fields } from '@otobanko/shared';
 import { z } from 'zod';
 import { StartupError } from '../common/startup.js';
 import { isLoopback, webAddress } from '../common/web-address.js';
 
-const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 const LOG_LEVELS = [
   'silent',
   'fatal',
@@ -20,8 +18,15 @@ const count = fallback => {
   return z.coerce.number(rule).int(rule).positive(rule).default(fallback);
 };
 
-const isProxy = proxy =>
-  PROXY_RANGES.includes(proxy) || isIP(proxy.split('/')[0]) > 0;
+const proxyAddresses = z.array(
+  z.union([
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+  ]),
+);
 
 const trustProxy = z
   .string()
@@ -31,7 +36,7 @@ const trustProxy = z
       : value.split(',').map(part => part.trim()),
   )
   .refine(
-    value => !Array.isArray(value) || value.every(isProxy),
+    value => !Array.isArray(value) || proxyAddresses.safeParse(value).success,
     'must be the number of proxies in front of the server, or their addresses',
   );
 
@@ -42,10 +47,13 @@ const schema = z
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
     SMTP_URL: z.url({
       protocol: /^smtps?$/,
+      hostname: /./,
       error: 'must be an smtp:// or smtps:// address',
     }),
     MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address'),
-    PUBLIC_URL: webAddress.transform(url => url.replace(/\/+$/, '')),
+    PUBLIC_URL: webAddress
+      .regex(/^[^?#]*$/, 'must have no query or fragment')
+      .transform(url => url.replace(/\/+$/, '')),
     APP_SECRET: z.string().min(32, 'must have 32 characters or more'),
     SUPPORT_EMAIL: z
       .string()
@@ -78,7 +86,11 @@ const schema = z
   .refine(
     ({ TRUST_PROXY, PUBLIC_URL }) =>
       TRUST_PROXY !== undefined || isLoopback(PUBLIC_URL),
-    { path: ['TRUST_PROXY'] },
+    {
+      path: ['TRUST_PROXY'],
+      when: ({ issues }) =>
+        issues.every(({ path }) => path[0] !== 'PUBLIC_URL'),
+    },
   );
 
 /** The checked settings, or a StartupError with a line for each bad one. */
