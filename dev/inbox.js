@@ -22,7 +22,8 @@ async function read(stream, { rcptTo }) {
 }
 
 /** A real SMTP server that keeps what it gets in `mails`, oldest first, and passes nothing on. */
-export async function startInbox({ port: wanted, mails = [] } = {}) {
+export async function startInbox({ port } = {}) {
+  const mails = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -36,11 +37,29 @@ export async function startInbox({ port: wanted, mails = [] } = {}) {
   });
   // A sender that is killed resets its connection.
   smtp.on('error', () => {});
-  const port = await listen(smtp.server, wanted);
+
+  const sockets = new Set();
+  let isDown = false;
+  smtp.server.on('connection', socket => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+    if (isDown) socket.destroy();
+  });
+
   return {
-    port,
-    url: `smtp://${HOST}:${port}`,
+    url: `smtp://${HOST}:${await listen(smtp.server, port)}`,
     mails,
+
+    /** Drops every connection until `act` is done. It keeps its port, so nothing else can take it. */
+    async downDuring(act) {
+      isDown = true;
+      for (const socket of sockets) socket.destroy();
+      try {
+        await act();
+      } finally {
+        isDown = false;
+      }
+    },
+
     stop: () => new Promise(resolve => smtp.close(resolve)),
   };
 }

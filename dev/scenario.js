@@ -85,12 +85,11 @@ export function scenario({ url, db, vault, inbox, cardTerminal }) {
         { email, purpose },
         IN_ENGLISH,
       );
-      return {
-        challengeId,
-        code: inbox.mails.findLast(mail => mail.to === email && mail.code)
-          ?.code,
-      };
+      return { challengeId, code: given.lastCode(email) };
     },
+
+    lastCode: email =>
+      inbox.mails.findLast(mail => mail.to === email && mail.code)?.code,
 
     async signIn(email) {
       return person(
@@ -174,19 +173,24 @@ export function scenario({ url, db, vault, inbox, cardTerminal }) {
       await db('centres').where({ id }).update({ stockUpdatedAt: db.fn.now() });
     },
 
-    async applicant({ email = newEmail('main'), ...overrides } = {}) {
-      const form = applicationForm(overrides);
-      const application = {
-        ...form,
+    /** The body of an application, with its e-mail's code. */
+    async application({ email = newEmail('main'), ...overrides } = {}) {
+      return {
+        ...applicationForm(overrides),
         email,
         ...(await given.code(email, 'apply')),
       };
-      return {
-        ...person(
-          await httpClient(url).post('/applications', application, IN_ENGLISH),
-        ),
-        form,
-      };
+    },
+
+    async applicant(overrides) {
+      const application = await given.application(overrides);
+      const { email, challengeId, code, ...form } = application;
+      const session = await httpClient(url).post(
+        '/applications',
+        application,
+        IN_ENGLISH,
+      );
+      return { ...person(session), form };
     },
 
     async decision({ business }, action, details) {

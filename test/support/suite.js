@@ -14,8 +14,7 @@ export async function serverForFile(settings) {
 export async function refused(reply, code, data = {}) {
   const { status, body } = await reply;
   assert.deepEqual([status, body.code], [REFUSALS[code][0], code]);
-  for (const [field, value] of Object.entries(data))
-    assert.deepEqual(body[field], value);
+  assertHas(body, data);
   return body;
 }
 
@@ -31,3 +30,33 @@ export function outcomes(replies) {
   }
   return counts;
 }
+
+/** Asserts that a `send` succeeded, and returns its body. */
+export async function granted(reply) {
+  const { status, body } = await reply;
+  assert.ok(status < 400, JSON.stringify(body));
+  return body;
+}
+
+/** Asserts the fields that `expected` names, and ignores the rest. */
+export function assertHas(record, expected) {
+  const named = Object.keys(expected).map(field => [field, record[field]]);
+  assert.deepEqual(Object.fromEntries(named), expected);
+}
+
+export function assertMentions(text, ...parts) {
+  assert.deepEqual(
+    parts.filter(part => !text.includes(part)),
+    [],
+    text,
+  );
+}
+
+export function assertOmits(text, ...parts) {
+  assert.deepEqual(
+    parts.filter(part => text.includes(part)),
+    [],
+  );
+}
+
+export const pluck = (records, field) => records.map(record => record[field]);

@@ -1,0 +1,5 @@
+import './accounts/sign-in.js';
+import './accounts/sessions.js';
+import './accounts/sub-users.js';
+import './accounts/addresses.js';
+import './accounts/deletion.js';

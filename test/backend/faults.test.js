@@ -1,0 +1,2 @@
+import './faults/outages.js';
+import './faults/races.js';

@@ -1,0 +1,3 @@
+import './isolation/access.js';
+import './isolation/bad-input.js';
+import './isolation/text.js';
