@@ -1,6 +1,9 @@
 import { fields, foldText, LIMITS } from '@otobanko/shared';
 import { z } from 'zod';
 
+// More than a body can hold of valid lines. It spares checking a flood of empty ones.
+const MOST_LINES = 2000;
+
 export const distinctBy = keyOf => items =>
   new Set(items.map(keyOf)).size === items.length;
 
@@ -25,6 +28,7 @@ export const cartBody = z.strictObject({
   version: fields.version,
   items: z
     .array(cartItem)
+    .max(MOST_LINES, 'too_many_lines')
     .refine(fitsEveryCentre, 'too_many_lines')
     .refine(distinctBy(item => item.id))
     .refine(
