@@ -25,6 +25,7 @@ export function IconRow({
   icon,
   tone,
   title,
+  titleLines,
   subtitle,
   right,
   onPress,
@@ -35,7 +36,9 @@ export function IconRow({
     <Box onPress={onPress} style={styles.row} {...props}>
       <IconTile icon={icon} tone={tone} />
       <Column grow>
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading" numberOfLines={titleLines}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="small">{subtitle}</Text> : null}
       </Column>
       {right ?? (onPress && <Icon name="chevron-right" size={22} />)}

@@ -17,7 +17,7 @@ export const admin = {
     everyType: 'All types',
     noMatch: {
       title: 'No business matches',
-      message: 'Any part of a name, tax ID, e-mail or phone will do.',
+      message: 'Try just a part of the name, tax ID, e-mail or phone number.',
       widen: 'Look in all records',
     },
   },
@@ -97,6 +97,7 @@ export const admin = {
   note: {
     add: 'Add note',
     title: 'Private note',
+    latest: 'Latest private note',
     hint: 'Only administrators see it.',
     save: 'Save note',
     saved: 'Note saved.',
@@ -105,7 +106,7 @@ export const admin = {
     approve: {
       label: 'Approve',
       title: 'Approve this application?',
-      message: '{{name}} becomes a member, and can apply to service centres.',
+      message: 'It becomes a member, and can apply to service centres.',
       done: 'Approved: {{name}}',
     },
     reject: {
@@ -119,7 +120,7 @@ export const admin = {
       label: 'Reopen',
       title: 'Reopen this application?',
       message:
-        '{{name}} goes back into the queue as it stands, and is told by e-mail.',
+        'It goes back into the queue as it stands, and the applicant is told by e-mail.',
       done: 'Reopened: {{name}}',
     },
     suspend: {
@@ -133,8 +134,7 @@ export const admin = {
     reactivate: {
       label: 'Reactivate',
       title: 'Reactivate this business?',
-      message:
-        'The users of {{name}} can sign in again, and order from the same centres.',
+      message: 'Its users can sign in again, and order from the same centres.',
       done: 'Reactivated: {{name}}',
     },
     release: {
@@ -186,8 +186,9 @@ export const admin = {
     },
   },
   meanwhile: {
-    title: 'This changed while you were looking',
-    message: 'Nothing of yours was saved. This is what happened meanwhile:',
+    title: 'This record has changed',
+    message:
+      'Your change was not saved, because this happened while you were looking:',
     lookAgain: 'Look again',
     resume: 'Carry on',
     moveOn: 'Move on',

@@ -11,7 +11,7 @@ export const membership = {
   steps: {
     business: {
       title: 'Your business',
-      message: 'Membership is free, and for trade businesses only.',
+      message: 'Free to join, for trade businesses only.',
     },
     contact: {
       title: 'Contact person',
@@ -60,8 +60,7 @@ export const membership = {
       message: 'Sign in with {{value}}, or apply with another address.',
       correct: 'Use another e-mail',
     },
-    notYours: 'Not your account, or locked out?',
-    writeTo: 'Write to {{email}}',
+    notYours: 'Ask the distributor for help',
   },
   status: {
     eyebrow: 'Membership',

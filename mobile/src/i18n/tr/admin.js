@@ -98,6 +98,7 @@ export const admin = {
   note: {
     add: 'Not ekle',
     title: 'Özel not',
+    latest: 'Son özel not',
     hint: 'Yalnızca yöneticiler görür.',
     save: 'Notu kaydet',
     saved: 'Not kaydedildi.',
@@ -106,7 +107,7 @@ export const admin = {
     approve: {
       label: 'Onayla',
       title: 'Başvuru onaylansın mı?',
-      message: '{{name}} üye olur ve yetkili servislere başvurabilir.',
+      message: 'İşletme üye olur ve yetkili servislere başvurabilir.',
       done: 'Onaylandı: {{name}}',
     },
     reject: {
@@ -121,7 +122,7 @@ export const admin = {
       label: 'Yeniden aç',
       title: 'Başvuru yeniden açılsın mı?',
       message:
-        '{{name}} mevcut bilgileriyle inceleme sırasına döner ve e-postayla bilgilendirilir.',
+        'Başvuru olduğu gibi inceleme sırasına döner, sahibi e-postayla bilgilendirilir.',
       done: 'Yeniden açıldı: {{name}}',
     },
     suspend: {
@@ -136,7 +137,7 @@ export const admin = {
       label: 'Etkinleştir',
       title: 'Üyelik yeniden etkinleştirilsin mi?',
       message:
-        '{{name}} kullanıcıları yeniden giriş yapıp aynı servislerden sipariş verebilir.',
+        'Kullanıcıları yeniden giriş yapıp aynı servislerden sipariş verebilir.',
       done: 'Etkinleştirildi: {{name}}',
     },
     release: {
@@ -157,7 +158,7 @@ export const admin = {
     },
     email: {
       label: 'E-postayı değiştir',
-      title: 'Ana kullanıcının e-postasını değiştir',
+      title: 'Giriş adresini değiştir',
       message:
         'Ana kullanıcının tüm oturumları kapanır, iki adrese de bilgi verilir.',
       current: 'Şu anki',

@@ -15,7 +15,8 @@ export const membership = {
     },
     contact: {
       title: 'Yetkili kişi',
-      message: 'Bu kişi ana kullanıcı olur ve bu e-postayla giriş yapar.',
+      message:
+        'Yetkili, hesabın ana kullanıcısı olur ve bu e-postayla giriş yapar.',
     },
     address: {
       title: 'İşletme adresi',
@@ -58,8 +59,7 @@ export const membership = {
       message: '{{value}} ile giriş yapın ya da başka bir adresle başvurun.',
       correct: 'Başka e-posta kullan',
     },
-    notYours: 'Hesap sizin değil mi, giremiyor musunuz?',
-    writeTo: '{{email}} adresine yazın',
+    notYours: 'Destek isteyin',
   },
   status: {
     eyebrow: 'Üyelik',

@@ -29,6 +29,7 @@ export function BusinessCard({ business, showsStatus, onPress }) {
       <IconRow
         icon={BUSINESS_TYPE_ICONS[type]}
         title={name}
+        titleLines={2}
         subtitle={dotted(t(`labels.businessType.${type}`), city, taxId)}
         right={
           standing === 'pending' && (

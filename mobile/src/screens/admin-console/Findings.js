@@ -7,7 +7,7 @@ import { standingOf } from './records';
 /** What deserves a closer look. `onOpen` gets the id of a business that a flag points to. */
 export function Findings({ business, onOpen }) {
   const { t } = useTranslation();
-  const { status, flags, related, changes } = business;
+  const { status, flags, related, changes, notes } = business;
   const isPending = standingOf(business) === 'pending';
   const reason = business.rejectReason ?? business.suspendReason;
   return (
@@ -37,6 +37,14 @@ export function Findings({ business, onOpen }) {
           onOpen={onOpen}
         />
       ))}
+      {isPending && notes.length > 0 && (
+        <Notice
+          tone="sent"
+          icon="lock-outline"
+          title={t('admin.note.latest')}
+          message={notes.at(-1).text}
+        />
+      )}
       {isPending && (business.resubmitted || changes.length > 0) && (
         <Changes business={business} />
       )}

@@ -26,6 +26,7 @@ export function MeanwhileDialog({ review, onMoveOn }) {
         stillApplies ? t('admin.meanwhile.resume') : t('admin.meanwhile.moveOn')
       }
       onConfirm={stillApplies ? review.resume : moveOn}
+      hasInput
       onClose={review.close}
     >
       <History history={meanwhile} />

@@ -7,16 +7,12 @@ import {
   Row,
   StatusPill,
   Text,
+  UserPill,
 } from '../../components';
 import { dotted } from '../../utils/text';
 import { seatsUsedBy } from './records';
 
 const MEMBER_STATUSES = ['approved', 'suspended'];
-
-function statusOf({ active, lastSignInAt }) {
-  if (!active) return 'inactive';
-  return lastSignInAt ? 'active' : 'invited';
-}
 
 /** A member's users, seats and links. An applicant has none of them yet. */
 export function MemberCards({ business, onTask }) {
@@ -38,7 +34,7 @@ export function MemberCards({ business, onTask }) {
             key={user.id}
             title={user.name ?? t('admin.member.deletedUser')}
             subtitle={dotted(t(`labels.role.${user.role}`), user.email)}
-            status={statusOf(user)}
+            pill={<UserPill user={user} />}
           />
         ))}
         <Divider />
@@ -59,7 +55,7 @@ export function MemberCards({ business, onTask }) {
             key={link.id}
             title={link.centreName}
             subtitle={link.reason}
-            status={link.status}
+            pill={<StatusPill status={link.status} />}
           />
         ))}
         <Divider />
@@ -72,12 +68,14 @@ export function MemberCards({ business, onTask }) {
   );
 }
 
-function Entry({ title, subtitle, status }) {
+function Entry({ title, subtitle, pill }) {
   return (
     <Column>
-      <Row wrap spread>
-        <Text variant="strong">{title}</Text>
-        <StatusPill status={status} />
+      <Row>
+        <Text variant="strong" grow>
+          {title}
+        </Text>
+        {pill}
       </Row>
       {subtitle ? <Text variant="small">{subtitle}</Text> : null}
     </Column>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, QueryView, Row, Screen } from '../../components';
+import { Button, QueryView, Row, Screen, Text } from '../../components';
 import { Findings } from './Findings';
 import { HistoryCard } from './History';
 import { MeanwhileDialog } from './MeanwhileDialog';
 import { MemberCards } from './MemberCards';
 import { ContactCard, SummaryCard } from './RecordCards';
 import { TaskDialog } from './TaskDialog';
-import { useNextApplication } from './useBusinesses';
+import { useBusinessCounts, useNextApplication } from './useBusinesses';
 import { useReview } from './useReview';
 
 const VERDICTS = ['approve', 'reject'];
@@ -32,6 +32,7 @@ export function ReviewScreen({ navigation, route }) {
   async function moveOn(decided) {
     // The verdict stands even if this fails, and the queue then says what is wrong.
     const next = place && (await findNext(decided, place).catch(() => null));
+    if (!navigation.isFocused()) return;
     if (next) navigation.replace('Review', next);
     else navigation.goBack();
   }
@@ -46,6 +47,7 @@ export function ReviewScreen({ navigation, route }) {
     <Screen
       back
       title={t('admin.review.title')}
+      subtitle={place && <WaitingCount />}
       onRefresh={query.refetch}
       footer={
         business?.actions.length > 0 && (
@@ -72,6 +74,18 @@ export function ReviewScreen({ navigation, route }) {
         <MeanwhileDialog review={review} onMoveOn={moveOn} />
       )}
     </Screen>
+  );
+}
+
+function WaitingCount() {
+  const { t } = useTranslation();
+  const counts = useBusinessCounts();
+  return (
+    counts && (
+      <Text variant="small" centred>
+        {t('admin.queue.title', { count: counts.pending })}
+      </Text>
+    )
   );
 }
 

@@ -1,8 +1,15 @@
+import { MEMBERSHIP_MOVES } from '@otobanko/shared';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../api/queryKeys';
-import { useApi, useCommand, useScreenQuery, useToast } from '../../hooks';
+import {
+  useApi,
+  useCommand,
+  useLoadedLists,
+  useScreenQuery,
+  useToast,
+} from '../../hooks';
 
 /**
  * One business under review, and the `task` whose dialog is open. `onChanged`
@@ -16,6 +23,7 @@ export function useReview(businessId, onChanged) {
   const api = useApi();
   const toast = useToast();
   const queryClient = useQueryClient();
+  const lists = useLoadedLists();
   const queryKey = queryKeys.businesses.detail(businessId);
   const query = useScreenQuery({
     queryKey,
@@ -55,6 +63,13 @@ export function useReview(businessId, onChanged) {
       setMeanwhile(refusal.meanwhile);
     },
     async finish(changed) {
+      // Left in place, its row would vanish a moment later, from under the thumb.
+      if (task in MEMBERSHIP_MOVES) {
+        lists.remove(
+          queryKeys.businesses.list({ status: business.status }),
+          businessId,
+        );
+      }
       await onChanged(task, changed);
       queryClient.setQueryData(queryKey, changed);
       setVersion(changed.version);
@@ -80,7 +95,8 @@ export function useTask(review, { send, refusals, ...options }) {
   });
   const dialog = {
     title: t(`admin.tasks.${task}.title`),
-    message: t(`admin.tasks.${task}.message`, { name: business.name }),
+    subject: business.name,
+    message: t(`admin.tasks.${task}.message`),
     confirmLabel: t(`admin.tasks.${task}.label`),
     loading: command.isPending,
     onClose: review.close,

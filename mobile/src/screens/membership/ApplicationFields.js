@@ -1,29 +1,16 @@
-import { useController, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  AddressFields,
-  ChipGroup,
-  Column,
-  Field,
-  FormField,
-  Pill,
-  Row,
-} from '../../components';
-import { radii, spacing, tones } from '../../theme';
+import { AddressFields, ChipGroup, Field, FormField } from '../../components';
 import { businessTypeOptions } from '../../utils/applications';
 import { TaxIdField } from './TaxIdField';
+
+// These begin with a choice, which is made with the keyboard out of the way.
+const CHOSEN_FIELDS = ['type', 'address'];
 
 const INPUTS = {
   name: { Input: FormField, kind: 'name', autoComplete: 'organization' },
   taxId: { Input: TaxIdField },
-  // The business type comes next, and it is chosen with the keyboard out of the way.
-  taxOffice: {
-    Input: FormField,
-    kind: 'name',
-    next: null,
-    enterKeyHint: 'done',
-  },
+  taxOffice: { Input: FormField, kind: 'name' },
   type: { Input: TypeField },
   contactName: { Input: FormField, kind: 'name', autoComplete: 'name' },
   phone: { Input: FormField, kind: 'phone' },
@@ -31,33 +18,25 @@ const INPUTS = {
   address: { Input: PostalFields },
 };
 
-/**
- * The inputs for the fields in `names`. The return key leads from each to the
- * next, and from the last to `onDone`. Those in `toCorrect` are marked.
- */
-export function ApplicationFields({ form, names, toCorrect = [], onDone }) {
+/** The return key leads from each field to the next, and from the last to `onDone`. */
+export function ApplicationFields({ form, names, onDone }) {
   const { t } = useTranslation();
   return names.map((name, index) => {
     const { Input, ...props } = INPUTS[name];
     const next = names[index + 1];
-    const input = (
+    const returnKey =
+      next && !CHOSEN_FIELDS.includes(next)
+        ? { next }
+        : { enterKeyHint: 'done', onSubmitEditing: next ? undefined : onDone };
+    return (
       <Input
         key={name}
         form={form}
         name={name}
         label={t(`fields.${name}`)}
-        {...(next
-          ? { next }
-          : { enterKeyHint: 'done', onSubmitEditing: onDone })}
+        {...returnKey}
         {...props}
       />
-    );
-    return toCorrect.includes(name) ? (
-      <Correction key={name} form={form} name={name}>
-        {input}
-      </Correction>
-    ) : (
-      input
     );
   });
 }
@@ -80,36 +59,3 @@ function TypeField({ form, name, label }) {
 function PostalFields({ name, label, ...props }) {
   return <AddressFields prefix={`${name}.`} {...props} />;
 }
-
-function Correction({ form, name, children }) {
-  const { t } = useTranslation();
-  const formState = useFormState({ control: form.control });
-  const mark = form.getFieldState(name, formState).isDirty
-    ? { tone: 'good', icon: 'check', label: t('membership.form.changed') }
-    : {
-        tone: 'bad',
-        icon: 'pencil-outline',
-        label: t('membership.form.toCorrect'),
-      };
-  return (
-    <Column
-      gap="sm"
-      style={[styles.correction, { borderColor: tones[mark.tone].text }]}
-    >
-      {children}
-      <Row>
-        <Pill {...mark} />
-      </Row>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  correction: {
-    marginHorizontal: -spacing.sm,
-    padding: spacing.sm - 1,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: radii.card,
-  },
-});

@@ -1,5 +1,5 @@
 import { newApplicationForm } from '@otobanko/shared';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -23,7 +23,15 @@ export function FormStep({ draft, onDiscard }) {
   const { t } = useTranslation();
   const { step, values, save } = draft;
   const form = useSchemaForm(step.schema, values);
-  const submit = form.handleSubmit(draft.goOn);
+  const page = useRef(null);
+
+  // Chips take no focus, so nothing else would bring their error into view.
+  function revealType({ type, ...otherErrors }) {
+    if (type && Object.keys(otherErrors).length === 0)
+      page.current.scrollToEnd();
+  }
+
+  const submit = form.handleSubmit(draft.goOn, revealType);
 
   useEffect(
     () =>
@@ -38,6 +46,7 @@ export function FormStep({ draft, onDiscard }) {
     <StepScreen
       draft={draft}
       onDiscard={onDiscard}
+      scrollRef={page}
       footer={<Button label={t('membership.apply.next')} onPress={submit} />}
     >
       <Card>
@@ -95,7 +104,7 @@ export function ReviewStep({ draft, submission, onDiscard }) {
   );
 }
 
-function StepScreen({ draft, footer, onDiscard, children }) {
+function StepScreen({ draft, onDiscard, children, ...screen }) {
   const { t } = useTranslation();
   const number = draft.position + 1;
   return (
@@ -103,7 +112,7 @@ function StepScreen({ draft, footer, onDiscard, children }) {
       back
       title={t('membership.apply.title')}
       offlineNote={t('membership.draft.offline')}
-      footer={footer}
+      {...screen}
     >
       <DarkCard
         eyebrow={t('membership.apply.step', { number, of: STEPS.length })}

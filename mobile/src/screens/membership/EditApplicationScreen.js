@@ -5,10 +5,10 @@ import {
 } from '@otobanko/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Dialog, Notice, Screen } from '../../components';
+import { Button, Card, Dialog, Screen } from '../../components';
 import { useSchemaForm } from '../../hooks';
-import { dotted } from '../../utils/text';
 import { ApplicationFields } from './ApplicationFields';
+import { Corrections } from './Corrections';
 import { FORM_STEPS } from './steps';
 import { SupportCard } from './SupportCard';
 import { useApplication, useSaveApplication } from './useApplication';
@@ -20,6 +20,16 @@ const toValues = application => ({
   ),
   phone: formatPhone(application.phone),
 });
+
+/** Step by step, the fields that can be edited and that nobody asked to correct. */
+const otherFieldsOf = ({ rejectFields }) =>
+  FORM_STEPS.map(({ name, fields }) => ({
+    name,
+    names: fields.filter(
+      field =>
+        APPLICATION_FIELDS.includes(field) && !rejectFields.includes(field),
+    ),
+  })).filter(({ names }) => names.length > 0);
 
 /** The whole form on one page, since an edit touches a field or two. */
 export function EditApplicationScreen({ navigation }) {
@@ -50,23 +60,11 @@ export function EditApplicationScreen({ navigation }) {
         />
       }
     >
-      {isRejected && (
-        <Notice
-          tone="bad"
-          title={dotted(
-            ...application.rejectFields.map(name => t(`fields.${name}`)),
-          )}
-          message={application.rejectReason}
-        />
-      )}
+      {isRejected && <Corrections form={form} application={application} />}
       {save.error?.code === 'duplicate_tax_id' && <SupportCard />}
-      {FORM_STEPS.map(({ name, fields }) => (
+      {otherFieldsOf(application).map(({ name, names }) => (
         <Card key={name} title={t(`membership.steps.${name}.title`)}>
-          <ApplicationFields
-            form={form}
-            names={fields.filter(field => APPLICATION_FIELDS.includes(field))}
-            toCorrect={application.rejectFields}
-          />
+          <ApplicationFields form={form} names={names} />
         </Card>
       ))}
       {isLeaving && (

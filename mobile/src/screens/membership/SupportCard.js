@@ -14,7 +14,7 @@ export function SupportCard() {
       <IconRow
         icon="lifebuoy"
         title={t('membership.conflict.notYours')}
-        subtitle={t('membership.conflict.writeTo', { email })}
+        subtitle={email}
         onPress={() => openLink(`mailto:${email}`)}
       />
     </Card>

@@ -1,14 +1,16 @@
 import { fields, hasValidCheckDigit } from '@otobanko/shared';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField, Icon, Notice } from '../../components';
 import { colors } from '../../theme';
 
 export function TaxIdField(props) {
   const { t } = useTranslation();
-  const typed = useWatch({ control: props.form.control, name: props.name });
+  const { control } = props.form;
+  const { errors } = useFormState({ control });
+  const typed = useWatch({ control, name: 'taxId' });
   const taxId = fields.taxId.safeParse(typed).data;
-  const isSound = Boolean(taxId) && hasValidCheckDigit(taxId);
+  const isSound = taxId && !errors.taxId && hasValidCheckDigit(taxId);
   return (
     <>
       <FormField
