@@ -44,7 +44,11 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {subject ? <Text variant="strong">{subject}</Text> : null}
+            {subject ? (
+              <Text variant="strong" numberOfLines={3}>
+                {subject}
+              </Text>
+            ) : null}
             {message ? <Text>{message}</Text> : null}
             {children}
           </ScrollView>

@@ -14,7 +14,9 @@ export const centreConsole = {
   links: {
     approve: {
       label: 'Approve',
-      done: '{{name}} can now order from you.',
+      title: 'Approve this business?',
+      message: 'It can then see your prices and stock, and send you orders.',
+      done: 'Application approved.',
     },
     reject: {
       label: 'Reject',

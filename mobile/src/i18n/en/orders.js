@@ -4,9 +4,7 @@ export const orders = {
   needsConnection: 'You can act on this order once you are back online.',
   placedBy: 'Placed by {{name}}',
   deletedUser: 'a deleted user',
-  pickUpAt: 'Pick up at {{centre}}',
   buyerCollects: 'The buyer collects it from your warehouse.',
-  shippingAddress: 'Shipping address',
   invoiceAddress: 'Invoice address',
   note: 'Note',
   lines: 'Lines',
@@ -100,7 +98,7 @@ export const orders = {
     cancelled: {
       label: 'Cancel order',
       title: 'Cancel this order?',
-      message: 'We tell them by e-mail. This cannot be undone.',
+      message: 'The other side is told by e-mail. This cannot be undone.',
       field: 'Reason (optional)',
       done: '{{number}} cancelled.',
     },

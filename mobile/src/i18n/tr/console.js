@@ -13,7 +13,9 @@ export const centreConsole = {
   links: {
     approve: {
       label: 'Onayla',
-      done: '{{name}} artık sipariş verebilir.',
+      title: 'Başvuru onaylansın mı?',
+      message: 'İşletme fiyat ve stoklarınızı görür, sipariş verebilir.',
+      done: 'Başvuru onaylandı.',
     },
     reject: {
       label: 'Reddet',

@@ -1,12 +1,10 @@
 export const orders = {
   order: 'Sipariş',
   savedAt: 'son güncelleme: {{time}}',
-  needsConnection: 'Bağlantı gelince bu siparişte işlem yapabilirsiniz.',
+  needsConnection: 'İşlem yapmak için bağlantı gerekir.',
   placedBy: 'Siparişi veren: {{name}}',
   deletedUser: 'silinmiş kullanıcı',
-  pickUpAt: 'Depodan teslim: {{centre}}',
   buyerCollects: 'Müşteri deponuzdan teslim alır.',
-  shippingAddress: 'Kargo adresi',
   invoiceAddress: 'Fatura adresi',
   note: 'Sipariş notu',
   lines: 'Parçalar',
@@ -33,7 +31,7 @@ export const orders = {
     no: 'Kartla öde',
   },
   notice: {
-    refundDue: 'Servisin ücret iadesi yapması gerekiyor',
+    refundDue: 'Servis ödemeyi iade edecek',
     suspended: 'İşletmenin üyeliği askıda',
     paymentPending: 'Ödemenin teyidi bekleniyor',
     awaitsPayment: 'Ödenmeden kabul edilemez',
@@ -42,8 +40,7 @@ export const orders = {
   },
   advice: {
     business: {
-      refundDue:
-        'Servis tutarı kartınıza iade eder. Hesabınıza geçmezse servisi arayın.',
+      refundDue: 'Tutar kartınıza yansımazsa servisi arayın.',
       paymentPending: 'Tekrar ödemeyin. Bu sayfa kendiliğinden güncellenir.',
       awaitsPayment: 'Bu servis yalnızca kartla ödenen siparişleri alıyor.',
       willRefund:

@@ -58,6 +58,7 @@ function AddressCard({ address }) {
       <IconRow
         icon={isBusinessAddress ? 'domain' : 'map-marker-outline'}
         title={label}
+        titleLines={3}
         subtitle={isBusinessAddress && t('account.addresses.business')}
         right={<AddressActions address={address} />}
       />

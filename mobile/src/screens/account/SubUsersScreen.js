@@ -93,7 +93,7 @@ function AskForSeats() {
     <Button
       icon="email-outline"
       label={t('common.help.subtitle')}
-      loading={!about}
+      disabled={!about}
       onPress={() => openLink(`mailto:${about.supportEmail}`)}
     />
   );

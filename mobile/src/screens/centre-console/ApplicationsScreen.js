@@ -1,28 +1,17 @@
-import { LINK_MOVES, LINK_STATUSES } from '@otobanko/shared';
+import { LINK_STATUSES } from '@otobanko/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  PagedList,
-  ReasonDialog,
-  Screen,
-  StatusFilter,
-} from '../../components';
+import { PagedList, Screen, StatusFilter } from '../../components';
+import { DecisionDialog } from './DecisionDialog';
 import { LinkCard } from './LinkCard';
-import { useLinkCounts, useLinkDecision, useLinks } from './useLinks';
+import { useLinkCounts, useLinks } from './useLinks';
 
 export function ApplicationsScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState('pending');
-  const [asking, setAsking] = useState(null);
+  const [decision, setDecision] = useState(null);
   const links = useLinks(status);
   const counts = useLinkCounts();
-  const stopAsking = () => setAsking(null);
-  const decide = useLinkDecision(stopAsking);
-
-  function begin(decision) {
-    if (LINK_MOVES[decision.action].needsReason) setAsking(decision);
-    else decide.run(decision);
-  }
 
   return (
     <Screen title={t('labels.tab.Applications')} scroll={false}>
@@ -36,13 +25,7 @@ export function ApplicationsScreen() {
             onChange={setStatus}
           />
         }
-        renderItem={link => (
-          <LinkCard
-            link={link}
-            underWay={decide.isPending ? decide.input : null}
-            onDecide={begin}
-          />
-        )}
+        renderItem={link => <LinkCard link={link} onDecide={setDecision} />}
         empty={{
           icon: 'account-check-outline',
           title: t(`console.links.empty.${status}`),
@@ -54,17 +37,8 @@ export function ApplicationsScreen() {
           },
         }}
       />
-      {asking && (
-        <ReasonDialog
-          title={t(`console.links.${asking.action}.title`)}
-          subject={asking.link.business.name}
-          message={t(`console.links.${asking.action}.message`)}
-          confirmLabel={t(`console.links.${asking.action}.label`)}
-          destructive
-          loading={decide.isPending}
-          onConfirm={reason => decide.run({ ...asking, reason })}
-          onClose={stopAsking}
-        />
+      {decision && (
+        <DecisionDialog {...decision} onClose={() => setDecision(null)} />
       )}
     </Screen>
   );

@@ -55,7 +55,7 @@ export function CentreOrdersScreen() {
             />
             {!q && (
               <StatusFilter
-                statuses={[null, ...ORDER_STATUSES]}
+                statuses={[...ORDER_STATUSES, null]}
                 counts={counts}
                 value={status}
                 onChange={setStatus}

@@ -21,8 +21,8 @@ const BUTTONS = [
   { action: 'revoke', variant: 'danger', grow: 1 },
 ];
 
-/** A business that applied to the centre. `underWay` is the decision being sent. */
-export function LinkCard({ link, underWay, onDecide }) {
+/** A business that applied to the centre. `onDecide` gets `{link, action}`. */
+export function LinkCard({ link, onDecide }) {
   const { t } = useTranslation();
   const dates = useDates();
   const isOffline = useOffline();
@@ -60,9 +60,6 @@ export function LinkCard({ link, underWay, onDecide }) {
               key={action}
               {...look}
               label={t(`console.links.${action}.label`)}
-              loading={
-                underWay?.link.id === link.id && underWay.action === action
-              }
               disabled={isOffline}
               onPress={() => onDecide({ link, action })}
             />

@@ -27,18 +27,17 @@ export function useLinkCounts() {
   }).data;
 }
 
-/** `run` takes `{link, action, reason?}`. */
-export function useLinkDecision(onDone) {
+/** `run` gets the reason, where the action needs one. */
+export function useLinkDecision({ id, status }, action, onDone) {
   const { t } = useTranslation();
   const api = useApi();
   const lists = useLoadedLists();
   return useCommand({
-    send: ({ link, ...decision }) => api.links.decide(link.id, decision),
-    success: ({ business }, { action }) =>
-      t(`console.links.${action}.done`, { name: business.name }),
+    send: reason => api.links.decide(id, { action, reason }),
+    success: t(`console.links.${action}.done`),
     invalidates: [queryKeys.links.all],
-    onSuccess({ id }) {
-      lists.remove(queryKeys.links.lists, id);
+    onSuccess() {
+      lists.remove(queryKeys.links.list({ status }), id);
       onDone();
     },
     onConflict: onDone,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DarkCard, PagedList, Screen, SearchBox } from '../../components';
 import { useProfile } from '../../hooks';
-import { CentreCard } from './CentreCard';
+import { DirectoryCard } from './DirectoryCard';
 import { useCentres, useLinkApplication } from './useCentres';
 
 export function CentresScreen() {
@@ -28,7 +28,7 @@ export function CentresScreen() {
         }
         intro={isNewcomer && !q && <FirstStep />}
         renderItem={centre => (
-          <CentreCard
+          <DirectoryCard
             centre={centre}
             isApplying={apply.isPending && apply.input === centre.id}
             onApply={() => apply.run(centre.id)}

@@ -1,7 +1,6 @@
 import { formatMoney, VOID_ORDER_STATUSES } from '@otobanko/shared';
 import { useTranslation } from 'react-i18next';
 import { Notice, ReasonDialog } from '../../components';
-import { dotted } from '../../utils/text';
 import { useOrderMove, useSide } from './useOrders';
 
 const USUAL_REJECTIONS = ['outOfStock', 'discontinued', 'superseded'];
@@ -18,7 +17,7 @@ export function MoveDialog({ order, to, onClose }) {
   return (
     <ReasonDialog
       title={t(`orders.move.${to}.title`)}
-      subject={dotted(order.number, otherSide.name)}
+      subject={`${order.number}\n${otherSide.name}`}
       message={t(`orders.move.${to}.message`)}
       label={t(`orders.move.${to}.field`)}
       confirmLabel={t(`orders.move.${to}.label`)}

@@ -14,54 +14,26 @@ import {
 import { formatAddress } from '../../utils/text';
 
 /** For the buyer: who supplies the order, and where it changes hands. */
-export function CentreCard({ order: { centre, shippingAddress } }) {
-  const { t } = useTranslation();
-  const call = <CallButton phone={centre.phone} />;
-  return shippingAddress ? (
+export function CentreCard({ order }) {
+  const { name, address, city, phone } = order.centre;
+  return (
     <Card>
-      <IconRow
-        icon={CENTRE_ICON}
-        title={centre.name}
-        subtitle={centre.city}
-        right={call}
-      />
+      <Party icon={CENTRE_ICON} name={name} phone={phone} />
       <Divider />
-      <ShippingRow address={shippingAddress} />
-    </Card>
-  ) : (
-    <Card>
-      <IconRow
-        icon={DELIVERY_ICONS.pickup}
-        title={t('orders.pickUpAt', { centre: centre.name })}
-        subtitle={`${centre.address}, ${centre.city}`}
-        right={call}
-      />
+      <Delivery order={order} pickup={`${address}, ${city}`} />
     </Card>
   );
 }
 
 /** For the centre: who buys, and where the order changes hands. */
-export function BuyerCard({ order: { business, shippingAddress } }) {
+export function BuyerCard({ order }) {
   const { t } = useTranslation();
-  const { name, phone } = business;
+  const { name, phone } = order.business;
   return (
     <Card>
-      <IconRow
-        icon="domain"
-        title={name}
-        subtitle={phone && formatPhone(phone)}
-        right={phone && <CallButton phone={phone} />}
-      />
+      <Party icon="domain" name={name} phone={phone} />
       <Divider />
-      {shippingAddress ? (
-        <ShippingRow address={shippingAddress} />
-      ) : (
-        <IconRow
-          icon={DELIVERY_ICONS.pickup}
-          title={t('labels.delivery.pickup')}
-          subtitle={t('orders.buyerCollects')}
-        />
-      )}
+      <Delivery order={order} pickup={t('orders.buyerCollects')} />
     </Card>
   );
 }
@@ -83,13 +55,26 @@ export function InvoiceCard({ order: { business, invoiceAddress } }) {
   );
 }
 
-function ShippingRow({ address }) {
+/** A deleted account leaves no phone. */
+function Party({ icon, name, phone }) {
+  return (
+    <IconRow
+      icon={icon}
+      title={name}
+      titleLines={3}
+      subtitle={phone && formatPhone(phone)}
+      right={phone && <CallButton phone={phone} />}
+    />
+  );
+}
+
+function Delivery({ order: { delivery, shippingAddress: to }, pickup }) {
   const { t } = useTranslation();
   return (
     <IconRow
-      icon={DELIVERY_ICONS.shipping}
-      title={t('orders.shippingAddress')}
-      subtitle={`${formatAddress(address)}\n${formatPhone(address.phone)}`}
+      icon={DELIVERY_ICONS[delivery]}
+      title={t(`labels.delivery.${delivery}`)}
+      subtitle={to ? `${formatAddress(to)}\n${formatPhone(to.phone)}` : pickup}
     />
   );
 }

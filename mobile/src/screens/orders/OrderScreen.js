@@ -51,6 +51,8 @@ export function OrderScreen({ route }) {
 function Details({ order, onMove }) {
   const { t } = useTranslation();
   const isCentre = useSide() === 'centre';
+  // A buyer comes for the progress, and the centre for the parts to pick.
+  const history = <OrderHistory events={order.events} />;
   return (
     <>
       <Summary order={order} />
@@ -61,9 +63,10 @@ function Details({ order, onMove }) {
           <Text selectable>{order.note}</Text>
         </Card>
       ) : null}
-      <OrderHistory events={order.events} />
+      {!isCentre && history}
       <OrderLines order={order} />
       <InvoiceCard order={order} />
+      {isCentre && history}
       {isCentre && canCancel(order) && (
         <MoveButton order={order} to="cancelled" onMove={onMove} />
       )}

@@ -19,7 +19,7 @@ import {
 import { useDates, useOffline } from '../../hooks';
 import { dotted } from '../../utils/text';
 
-export function CentreCard({ centre, isApplying, onApply }) {
+export function DirectoryCard({ centre, isApplying, onApply }) {
   const { t } = useTranslation();
   const isOffline = useOffline();
   const { link, paymentMode } = centre;
