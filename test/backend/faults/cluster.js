@@ -4,20 +4,22 @@ import pg from 'pg';
 import { httpClient } from '../../../dev/http-client.js';
 import { siblingUrl } from '../../../dev/postgres.js';
 import { spawnServer } from '../../../dev/server-process.js';
+import { until } from '../../../dev/until.js';
 import { serverForFile } from '../../support/suite.js';
 
-const PGAPPNAME = 'otobanko-under-test';
+const [FIRST, SECOND] = ['first-instance', 'second-instance'];
 
 // Registered first, so that it stops before its database is dropped.
 after(() => instances[1]?.stop());
 
 export const server = await serverForFile({
-  PGAPPNAME,
+  PGAPPNAME: FIRST,
   DATABASE_POOL_SIZE: 5,
   ORDERS_PER_HOUR: 100_000,
 });
 
-const spawnSecond = () => spawnServer({ ...server.settings, PORT: 0 });
+const spawnSecond = () =>
+  spawnServer({ ...server.settings, PORT: 0, PGAPPNAME: SECOND });
 
 const instances = [server.server, await spawnSecond()];
 
@@ -25,18 +27,35 @@ const instances = [server.server, await spawnSecond()];
 export const via = (number, person) =>
   httpClient(instances[number % instances.length].url, person?.accessToken);
 
-export const killSecond = () => instances.pop().stop('SIGKILL');
+/** These instances' connections to the test's own database, and no others. */
+const connectionsOf = (...names) =>
+  server
+    .db('pgStatActivity')
+    .whereRaw('datname = current_database()')
+    .whereIn('applicationName', names);
+
+/** Holds up order lines for a moment, until that catches the second instance writing an order. */
+export const killSecondMidSubmit = () =>
+  until(() =>
+    server.db.transaction(async trx => {
+      await trx.raw(
+        'lock table order_lines in share mode; select pg_sleep(0.1)',
+      );
+      const caught = await connectionsOf(SECOND)
+        .where({ waitEvent: 'relation' })
+        .first('pid');
+      if (caught) await instances.pop().stop('SIGKILL');
+      return caught;
+    }),
+  );
 
 export async function reviveSecond() {
   instances[1] ??= await spawnSecond();
 }
 
-/** Ends the instances' connections to their own database, and no others. */
 export const cutConnections = () =>
-  server.db.raw(
-    `select pg_terminate_backend(pid) from pg_stat_activity
-     where datname = current_database() and application_name = ?`,
-    [PGAPPNAME],
+  connectionsOf(FIRST, SECOND).select(
+    server.db.raw('pg_terminate_backend(pid)'),
   );
 
 export async function withoutDatabase(act) {

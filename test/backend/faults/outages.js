@@ -1,4 +1,4 @@
-// FAULT_ROUNDS=20 repeats each fault, and waits out the mail queue's real delays.
+// FAULT_ROUNDS=10 repeats each fault, and waits out the mail queue's real delays.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, before, describe, it } from 'node:test';
@@ -8,7 +8,7 @@ import { numberedParts, submit } from '../../support/requests.js';
 import { granted, inParallel, pluck, refused } from '../../support/suite.js';
 import {
   cutConnections,
-  killSecond,
+  killSecondMidSubmit,
   reviveSecond,
   server,
   via,
@@ -17,7 +17,7 @@ import {
 
 const ROUNDS = Number(process.env.FAULT_ROUNDS ?? 1);
 const BUYERS = 16;
-const MOST_ORDERS_EACH = 100;
+const MOST_ORDERS_EACH = 500;
 const STOCK = numberedParts(4);
 const [NEVER_ORDERED, ...PARTS] = STOCK;
 
@@ -100,9 +100,9 @@ describe('With 16 buyers ordering on two instances', () => {
   });
 
   for (let round = 0; round < ROUNDS; round++) {
-    it('orders go on when an instance is killed', async () => {
+    it('orders go on when an instance is killed mid-submit', async () => {
       interruptions = 0;
-      await orderThrough(killSecond);
+      await orderThrough(killSecondMidSubmit);
       assert.ok(interruptions > 0);
     });
 
