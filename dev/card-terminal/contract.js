@@ -2,40 +2,24 @@
 import { createHmac, randomUUID, timingSafeEqual } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 
-export function isGenuine(secret, payment) {
-  const {
-    orderId,
-    orderNumber,
-    reference,
-    amount,
-    currency,
-    returnUrl,
-    callbackUrl,
-    expires,
-    signature = '',
-  } = payment;
-  const expected = createHmac(
-    'sha256',
-    Buffer.from(secret.slice('whsec_'.length), 'base64'),
-  )
-    .update(
-      [
-        orderId,
-        orderNumber,
-        reference,
-        amount,
-        currency,
-        returnUrl,
-        callbackUrl,
-        expires,
-      ].join('\n'),
-    )
-    .digest();
-  const given = Buffer.from(signature, 'hex');
+export function isGenuine(secret, query) {
+  const key = Buffer.from(secret.slice('whsec_'.length), 'base64');
+  const text = [
+    query.orderId,
+    query.orderNumber,
+    query.reference,
+    query.amount,
+    query.currency,
+    query.returnUrl,
+    query.callbackUrl,
+    query.expires,
+  ].join('\n');
+  const expected = createHmac('sha256', key).update(text).digest();
+  const given = Buffer.from(query.signature ?? '', 'hex');
   return (
     given.length === expected.length &&
     timingSafeEqual(given, expected) &&
-    expires * 1000 > Date.now()
+    query.expires * 1000 > Date.now()
   );
 }
 
