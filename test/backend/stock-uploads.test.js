@@ -60,6 +60,20 @@ describe('uploads of stock', () => {
     assert.deepEqual(await centre.stock(), []);
   });
 
+  it('change nothing when the database connection is lost, and the next one works', async () => {
+    const centre = await feedingCentre(server);
+    const load = centre.replace(partsNamed('A', 500_000));
+    await until(async () => {
+      const { rows } = await db.raw(
+        'select pg_terminate_backend(pid) from pg_stat_progress_copy where datname = current_database() and tuples_processed > 0',
+      );
+      return rows.length > 0;
+    });
+    assert.ok((await load).status >= 500);
+    await centre.merge(partsNamed('NEXT', 1));
+    assert.deepEqual(await centre.stock(), ['NEXT1000|skoda|Pul|8.00|1']);
+  });
+
   it('hold nobody up while they are slow, and a centre has at most four', async () => {
     const [slow, other] = await inParallel(2, () => feedingCentre(server));
     const uploads = await inParallel(5, () =>

@@ -62,7 +62,11 @@ function cleanPartNumber(text) {
 }
 
 export function readPartNumber(text) {
-  const partNumber = ALREADY_NORMAL.test(text) ? text : cleanPartNumber(text);
+  // Nearly every number only has spaces to lose, and cleaning is the dearest step of a row.
+  const unspaced = text.replaceAll(' ', '');
+  const partNumber = ALREADY_NORMAL.test(unspaced)
+    ? unspaced
+    : cleanPartNumber(text);
   if (partNumber instanceof Problem) return partNumber;
   if (partNumber.length < LIMITS.partNumberMin) {
     return wrong(

@@ -1,4 +1,4 @@
-// Numbers stay strings of digits: no float ever holds a price.
+// A number is read as strings of digits, and then as whole kuruş or pieces: never as a fraction.
 
 /** The decimal mark of a file whose numbers show neither mark, or both. */
 export const UNSETTLED = '?';
