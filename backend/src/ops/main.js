@@ -1,10 +1,10 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { withServices } from '../context.js';
 import { DATABASE } from '../database/database.module.js';
 import { assertMigrated } from '../database/migrations.js';
 import { centreCommands } from './centre.commands.js';
 import { mailCommands } from './mail.commands.js';
-import { checkOptions } from './ops.validator.js';
+import { checkOptions, isRequired } from './ops.validator.js';
 import { printFailure, printResult } from './output.js';
 import { stockCommands } from './stock.commands.js';
 import { userCommands } from './user.commands.js';
@@ -15,8 +15,11 @@ import { userCommands } from './user.commands.js';
  */
 function addCommand(program, { usage, about, options, schema, run, show }) {
   const command = program.command(usage).description(about);
-  for (const [flags, help] of Object.entries(options))
-    command.option(flags, help);
+  for (const [flags, help] of Object.entries(options)) {
+    const option = new Option(flags, help);
+    if (isRequired(option, schema)) option.description += ' (required)';
+    command.addOption(option);
+  }
 
   command.option('--json', 'print one JSON object').action(async () => {
     const checked = checkOptions(command, schema);

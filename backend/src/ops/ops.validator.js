@@ -66,6 +66,9 @@ export const loadOptions = centreChoice
   .extend({ brand: fields.name.optional() })
   .loose();
 
+export const isRequired = (option, { shape }) =>
+  shape[option.attributeName()]?.safeParse(undefined).success === false;
+
 /** The command's checked options, or an error with a line for each bad one. */
 export function checkOptions(command, schema) {
   const given = command.opts();
