@@ -114,6 +114,23 @@ describe('The review queue', () => {
       },
     );
   });
+
+  it('counts right through parallel edits and decisions in opposite directions', async () => {
+    const owners = await inParallel(12, () => given.applicant());
+    const before = await admin.get('/admin/counts');
+    await inParallel(12, async number => {
+      const owner = owners[number];
+      const edit = changes =>
+        owner.put('/applications/mine', { ...owner.form, ...changes });
+      for (let round = 0; round < 3; round++) {
+        if (number % 2) await edit({ phone: '0224 555 01 10' });
+        await given.decision(owner, 'reject', { reason });
+        await given.decision(owner, 'reopen');
+        await edit();
+      }
+    });
+    assert.deepEqual(await admin.get('/admin/counts'), before);
+  });
 });
 
 describe('A review', () => {

@@ -205,6 +205,9 @@ describe('The order list', () => {
     assert.deepEqual(await listed(buyer, 'status=accepted'), [a.id]);
     assert.deepEqual(await listed(staff, 'q=OZGUR'), [b.id]);
     assert.deepEqual(await listed(staff, `q=${c.number.slice(-6)}`), [c.id]);
+    assert.deepEqual(await listed(staff, `q=${b.number.toLowerCase()}`), [
+      b.id,
+    ]);
     assert.deepEqual(await listed(buyer, `q=${b.number}`), []);
     assert.deepEqual(await staff.get('/centre/order-counts'), {
       submitted: 2,
