@@ -34,6 +34,8 @@ export const addressForm = postalAddress.extend({
 
 export const personForm = emailForm.extend({ name: fields.name });
 
+export const searchForm = z.object({ part: fields.partNumber });
+
 export const noteForm = z.strictObject({
   text: fields.text.min(1, 'required'),
 });

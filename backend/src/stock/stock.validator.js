@@ -1,8 +1,6 @@
-import { fields } from '@otobanko/shared';
-import { z } from 'zod';
+import { fields, searchForm } from '@otobanko/shared';
 
-export const searchQuery = z.object({
+export const searchQuery = searchForm.extend({
   centreId: fields.id,
-  part: fields.partNumber,
   brand: fields.query.optional(),
 });

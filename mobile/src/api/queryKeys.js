@@ -11,6 +11,7 @@ export const queryKeys = {
   addresses: ['addresses'],
   application: ['application'],
   businesses: family('businesses'),
+  cart: ['cart'],
   centres: family('centres'),
   centreSettings: ['centreSettings'],
   links: family('links'),

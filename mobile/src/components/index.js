@@ -22,6 +22,7 @@ export * from './OfflineBanner';
 export * from './Page';
 export * from './PagedList';
 export * from './Pill';
+export * from './QuantityStepper';
 export * from './ReasonDialog';
 export * from './Screen';
 export * from './SearchBox';

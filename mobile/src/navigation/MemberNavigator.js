@@ -1,3 +1,4 @@
+import { CartProvider, useCartSize } from '../cart/CartProvider';
 import { useProfile } from '../hooks';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AddressesScreen } from '../screens/account/AddressesScreen';
@@ -14,24 +15,27 @@ import { Stack, stackProps, Tab, tabProps } from './navigators';
 export function MemberNavigator() {
   const isMain = useProfile().user.role === 'main';
   return (
-    <Stack.Navigator {...stackProps}>
-      <Stack.Screen name="Tabs" component={MemberTabs} />
-      <Stack.Screen name="Checkout" component={CheckoutScreen} />
-      <Stack.Screen
-        name="Payment"
-        component={PaymentScreen}
-        options={{ gestureEnabled: false }}
-      />
-      <Stack.Screen name="Order" component={OrderScreen} />
-      <Stack.Screen name="Addresses" component={AddressesScreen} />
-      {isMain && <Stack.Screen name="SubUsers" component={SubUsersScreen} />}
-    </Stack.Navigator>
+    <CartProvider>
+      <Stack.Navigator {...stackProps}>
+        <Stack.Screen name="Tabs" component={MemberTabs} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen
+          name="Payment"
+          component={PaymentScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="Addresses" component={AddressesScreen} />
+        {isMain && <Stack.Screen name="SubUsers" component={SubUsersScreen} />}
+      </Stack.Navigator>
+    </CartProvider>
   );
 }
 
 function MemberTabs() {
   const { user, approvedCentres } = useProfile();
   const isMain = user.role === 'main';
+  const cartSize = useCartSize();
   const needsCentre = isMain && approvedCentres.length === 0;
   return (
     <Tab.Navigator
@@ -39,7 +43,11 @@ function MemberTabs() {
       initialRouteName={needsCentre ? 'Centres' : 'Search'}
     >
       <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Cart" component={CartScreen} />
+      <Tab.Screen
+        name="Cart"
+        component={CartScreen}
+        options={{ tabBarBadge: cartSize }}
+      />
       <Tab.Screen name="Orders" component={OrdersScreen} />
       {isMain && <Tab.Screen name="Centres" component={CentresScreen} />}
       <Tab.Screen name="Account" component={AccountScreen} />

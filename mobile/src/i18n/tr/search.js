@@ -1,1 +1,35 @@
-export const search = {};
+export const search = {
+  title: 'Parça ara',
+  offline: 'arama için bağlantı gerekir',
+  centre: 'Servis',
+  brand: 'Marka',
+  allBrands: 'Her marka',
+  partNumber: 'Parça numarası',
+  submit: 'Ara',
+  recent: 'Son aramalar',
+  unitPrice: 'Birim fiyat ({{currency}})',
+  stock: 'Stok',
+  updated: '{{ago}} güncellendi',
+  add: 'Sepete ekle',
+  added: 'Sepette {{total}} adet {{partNumber}}',
+  viewCart: 'Sepete git',
+  start: {
+    title: 'Parça numarasını girin',
+    message:
+      'Numaranın tamamını yazın ya da yapıştırın; boşluk, nokta ve tire fark etmez.',
+  },
+  none: {
+    title: 'Bu serviste sonuç yok.',
+    message:
+      '{{part}}, servisin {{brands}} parçaları arasında yok; numarayı kontrol edin ya da başka servise bakın.',
+    action: 'Tüm markalarda ara',
+  },
+  noCentre: {
+    title: 'Henüz onaylı servisiniz yok',
+    apply:
+      'Bir yetkili servis işletmenizi onayladığında parça arayıp sipariş verebilirsiniz.',
+    askMainUser:
+      'Ana kullanıcınızdan bir yetkili servise başvurmasını isteyin.',
+    action: 'Servisleri gör',
+  },
+};

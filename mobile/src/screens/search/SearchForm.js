@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Dropdown, FormField, IconButton, Row } from '../../components';
+import { useProfile } from '../../hooks';
+import { colors, fonts } from '../../theme';
+
+export function SearchForm({ form, search, disabled, onSubmit }) {
+  const { t } = useTranslation();
+  const { approvedCentres } = useProfile();
+  const { centre } = search;
+  return (
+    <>
+      {centre && (
+        <Row>
+          <Dropdown
+            bare
+            label={t('search.centre')}
+            options={approvedCentres.map(({ id, name }) => ({
+              value: id,
+              label: name,
+            }))}
+            value={centre.id}
+            disabled={disabled}
+            onChange={search.chooseCentre}
+            style={styles.centre}
+          />
+          <Dropdown
+            bare
+            label={t('search.brand')}
+            options={[
+              { value: '', label: t('search.allBrands') },
+              ...centre.brands.map(brand => ({ value: brand, label: brand })),
+            ]}
+            value={search.brand}
+            disabled={disabled}
+            onChange={search.chooseBrand}
+            style={styles.brand}
+          />
+        </Row>
+      )}
+      <FormField
+        form={form}
+        name="part"
+        aria-label={t('search.partNumber')}
+        placeholder={t('search.partNumber')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        selectTextOnFocus
+        disabled={disabled}
+        aria-disabled={disabled}
+        onSubmitEditing={onSubmit}
+        inputStyle={styles.field}
+        right={
+          <IconButton
+            icon="magnify"
+            label={t('search.submit')}
+            color={colors.inverse}
+            disabled={disabled}
+            onPress={onSubmit}
+            style={[styles.submit, disabled && styles.disabled]}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flex: 3 },
+  brand: { flex: 2 },
+  field: {
+    height: 56,
+    fontFamily: fonts.bold,
+    fontSize: 17,
+    backgroundColor: colors.card,
+  },
+  submit: { marginRight: 6, backgroundColor: colors.action },
+  disabled: { backgroundColor: colors.inset },
+});
