@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -22,7 +21,7 @@ import { OrderNotices } from './OrderNotices';
 import { useSide } from './useOrders';
 
 /** An order in a list. With `onMove`, the centre's next moves stand under it. */
-export const OrderCard = memo(function OrderCard({ order, onMove }) {
+export function OrderCard({ order, onMove }) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -48,7 +47,7 @@ export const OrderCard = memo(function OrderCard({ order, onMove }) {
       {onMove && <MoveButtons order={order} onMove={onMove} />}
     </Card>
   );
-});
+}
 
 function OtherSide({ order }) {
   const { t } = useTranslation();
