@@ -1,7 +1,11 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
 import { Row, Touchable } from './Layout';
 import { Text } from './Text';
+
+// How much of the chips before the chosen one stays in view.
+const PEEK = 140;
 
 /** A button, or with `role` "radio" or "checkbox" a choice that can be `selected`. */
 export function Chip({
@@ -31,9 +35,22 @@ export function Chip({
 }
 
 /** One of `options`, which are `[{value, label, count?}]`. */
-export function ChipGroup({ label, options, value, onChange, wrap = true }) {
+export function ChipGroup({
+  label,
+  options,
+  value,
+  onChange,
+  wrap = true,
+  onPlaced,
+}) {
   return (
-    <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.group}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      wrap={wrap}
+      gap={null}
+      style={styles.group}
+    >
       {options.map(option => (
         <Chip
           key={option.label}
@@ -42,6 +59,9 @@ export function ChipGroup({ label, options, value, onChange, wrap = true }) {
           count={option.count}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={event =>
+            onPlaced?.(option.value, event.nativeEvent.layout.x)
+          }
         />
       ))}
     </Row>
@@ -50,15 +70,28 @@ export function ChipGroup({ label, options, value, onChange, wrap = true }) {
 
 /** The same on one line, which scrolls from edge to edge of the screen. */
 export function FilterChips(props) {
+  const strip = useRef(null);
+  const { current: places } = useRef(new Map());
+
+  useEffect(() => {
+    const x = (places.get(props.value) ?? 0) - PEEK;
+    strip.current.scrollTo({ x: Math.max(0, x) });
+  }, [places, props.value]);
+
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
-      <ChipGroup wrap={false} {...props} />
+      <ChipGroup
+        wrap={false}
+        onPlaced={(value, x) => places.set(value, x)}
+        {...props}
+      />
     </ScrollView>
   );
 }
@@ -81,7 +114,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
-  group: { rowGap: 0 },
+  group: { columnGap: spacing.sm },
   strip: {
     flexGrow: 0,
     flexShrink: 0,

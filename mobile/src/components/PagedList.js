@@ -38,6 +38,8 @@ export function PagedList({
         </Page>
       ) : (
         <FlashList
+          // Another filter is another list, which starts at its top.
+          key={query.listKey}
           data={query.items}
           keyExtractor={item => item.id}
           renderItem={({ item }) => renderItem(item)}

@@ -43,12 +43,13 @@ export function TextField({
           placeholderTextColor={colors.muted}
           outlineStyle={styles.outline}
           style={[styles.input, !props.multiline && styles.oneLine, inputStyle]}
-          contentStyle={[
+          // Flat, or on the web Paper's own inline padding would win.
+          contentStyle={StyleSheet.flatten([
             styles.content,
             props.multiline && styles.manyLines,
             icon && styles.afterIcon,
             right && styles.beforeRight,
-          ]}
+          ])}
           {...KINDS[kind]}
           {...props}
         />

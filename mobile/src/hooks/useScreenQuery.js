@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 const POLL_EVERY_MS = 5000;
@@ -24,7 +24,8 @@ export const useScreenQuery = options => useQuery(useWhileShown(options));
 
 /**
  * The same for one of the API's lists. `fetchPage` gets `{cursor, limit}`. Adds
- * `items`, and `firstPage` for what a list carries beside them.
+ * `items`, `firstPage` for what a list carries beside them, and a `listKey` that
+ * changes with the filters.
  */
 export function usePagedQuery({ fetchPage, ...options }) {
   const query = useInfiniteQuery({
@@ -39,5 +40,10 @@ export function usePagedQuery({ fetchPage, ...options }) {
     () => pages?.flatMap(page => page.items) ?? [],
     [pages],
   );
-  return { ...query, items, firstPage: pages?.[0] };
+  return {
+    ...query,
+    items,
+    firstPage: pages?.[0],
+    listKey: hashKey(options.queryKey),
+  };
 }

@@ -10,6 +10,7 @@ import {
   ReasonDialog,
   Row,
 } from '../../components';
+import { spacing } from '../../theme';
 import { activeUsersOf } from './records';
 import { useDecision } from './useReview';
 
@@ -49,6 +50,7 @@ export function RejectDialog({ review }) {
       <Field label={t('admin.tasks.reject.fields')}>
         <Row
           wrap
+          gap={null}
           role="group"
           aria-label={t('admin.tasks.reject.fields')}
           style={styles.chips}
@@ -112,5 +114,5 @@ export function RestoreDialog({ review }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { columnGap: spacing.sm },
 });
