@@ -38,8 +38,12 @@ export function orderingCalls(records, session) {
     centres: centres.map(centre => ({ ...centre, orderable: true })),
   });
 
+  const isOrdered = ({ id }) =>
+    orders.some(order => order.lines.some(line => line.cartItemId === id));
+
   function fillCart(items) {
-    Object.assign(cart, { items, version: cart.version + 1 });
+    cart.items = items.filter(item => !isOrdered(item));
+    cart.version += 1;
     return showCart();
   }
 
@@ -70,30 +74,24 @@ export function orderingCalls(records, session) {
     const changes = priced.filter(line => line.priceSeen !== line.unitPrice);
     if (changes.length > 0) throw refusal('prices_changed', { changes });
 
-    fillCart(
-      cart.items.filter(
-        ({ id }) => !lines.some(line => line.cartItemId === id),
-      ),
-    );
     const { paymentMode } = byId(centres, choices.centreId);
-    return showOrder(
-      insert(orders, {
-        ...choices,
-        number: `ORD-2027-${String(orders.length + 1).padStart(6, '0')}`,
-        businessId: session.user.businessId,
-        placedByUserId: session.user.id,
-        placedByName: session.user.name,
-        shippingAddress: byId(addresses, choices.shippingAddressId) ?? null,
-        invoiceAddress:
-          byId(addresses, choices.invoiceAddressId) ?? addresses[0],
-        status: 'submitted',
-        paymentStatus: paymentMode === 'none' ? 'not_required' : 'unpaid',
-        currency: CURRENCY,
-        lines: priced,
-        events: [],
-        createdAt: now(),
-      }),
-    );
+    const order = insert(orders, {
+      ...choices,
+      number: `ORD-2027-${String(orders.length + 1).padStart(6, '0')}`,
+      businessId: session.user.businessId,
+      placedByUserId: session.user.id,
+      placedByName: session.user.name,
+      shippingAddress: byId(addresses, choices.shippingAddressId) ?? null,
+      invoiceAddress: byId(addresses, choices.invoiceAddressId) ?? addresses[0],
+      status: 'submitted',
+      paymentStatus: paymentMode === 'none' ? 'not_required' : 'unpaid',
+      currency: CURRENCY,
+      lines: priced,
+      events: [],
+      createdAt: now(),
+    });
+    fillCart(cart.items);
+    return showOrder(order);
   }
 
   function move(id, { to, reason }) {
