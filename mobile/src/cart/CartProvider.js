@@ -72,3 +72,8 @@ export function useSubmissions() {
     setSubmissions(all => ({ ...all, [centreId]: submission }));
   return [submissions, keep];
 }
+
+export function useUnconfirmedOrders() {
+  const [submissions] = useSubmissions();
+  return Object.values(submissions).filter(submission => submission?.request);
+}

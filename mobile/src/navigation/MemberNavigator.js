@@ -1,4 +1,8 @@
-import { CartProvider, useCartSize } from '../cart/CartProvider';
+import {
+  CartProvider,
+  useCartSize,
+  useUnconfirmedOrders,
+} from '../cart/CartProvider';
 import { useProfile } from '../hooks';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AddressesScreen } from '../screens/account/AddressesScreen';
@@ -9,6 +13,7 @@ import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
 import { PaymentScreen } from '../screens/checkout/PaymentScreen';
 import { OrderScreen } from '../screens/orders/OrderScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { useOrdersAtHand } from '../screens/orders/useOrders';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { Stack, stackProps, Tab, tabProps } from './navigators';
 
@@ -36,11 +41,13 @@ function MemberTabs() {
   const { user, approvedCentres } = useProfile();
   const isMain = user.role === 'main';
   const cartSize = useCartSize();
-  const needsCentre = isMain && approvedCentres.length === 0;
+  const hasUnconfirmed = useUnconfirmedOrders().length > 0;
+  const home = isMain && approvedCentres.length === 0 ? 'Centres' : 'Search';
+  useOrdersAtHand();
   return (
     <Tab.Navigator
       {...tabProps}
-      initialRouteName={needsCentre ? 'Centres' : 'Search'}
+      initialRouteName={hasUnconfirmed ? 'Cart' : home}
     >
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen

@@ -12,5 +12,4 @@ export const welcome = {
   notMember: 'Not a member yet?',
   apply: 'Apply for membership',
   expired: 'Your session has ended. Sign in to carry on where you left off.',
-  membersOnly: 'A code comes only if this address has an account.',
 };

@@ -13,5 +13,4 @@ export const welcome = {
   apply: 'Üyelik başvurusu yap',
   expired:
     'Oturumunuz sona erdi. Kaldığınız yerden devam etmek için giriş yapın.',
-  membersOnly: 'Kod yalnızca bu adrese kayıtlı bir hesap varsa gelir.',
 };

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCartGroups, useSubmissions } from '../../cart/CartProvider';
+import { useCartGroups, useUnconfirmedOrders } from '../../cart/CartProvider';
 import { UnconfirmedOrder } from '../../cart/UnconfirmedOrder';
 import { EmptyState, Page, QueryView, Screen } from '../../components';
 import { CartList } from './CartList';
@@ -8,13 +8,10 @@ import { CartList } from './CartList';
 export function CartScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useCartGroups();
-  const [submissions] = useSubmissions();
+  const unconfirmed = useUnconfirmedOrders();
   const isFocused = useIsFocused();
   const count = query.data?.length;
 
-  const unconfirmed = Object.values(submissions).filter(
-    submission => submission?.request,
-  );
   const notices =
     isFocused && unconfirmed.length > 0
       ? unconfirmed.map(submission => (

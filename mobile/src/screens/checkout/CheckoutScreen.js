@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCartGroups, useSubmissions } from '../../cart/CartProvider';
+import { useCartGroups, useUnconfirmedOrders } from '../../cart/CartProvider';
 import { subtotalOf } from '../../cart/groups';
 import { SubtotalRow } from '../../cart/SubtotalRow';
 import {
@@ -24,9 +24,10 @@ export function CheckoutScreen({ route, navigation }) {
   const group = useCartGroups().data?.find(
     ({ centre }) => centre.id === centreId,
   );
-  const [{ [centreId]: submission }] = useSubmissions();
+  const unconfirmed = useUnconfirmedOrders().find(
+    ({ request }) => request.centreId === centreId,
+  );
   const [earlier, setEarlier] = useState(null);
-  const unconfirmed = submission?.request && submission;
 
   return (
     <>

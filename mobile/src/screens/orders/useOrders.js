@@ -19,15 +19,20 @@ const mayChange = order =>
 /** Which side of an order the user is on: "centre" or "business". */
 export const useSide = () => (useProfile().centre ? 'centre' : 'business');
 
-export function useOrders(filters) {
+export function useOrders(filters, options) {
   const api = useApi();
   const side = useSide();
   return usePagedQuery({
     queryKey: queryKeys.orders.list(filters),
     fetchPage: page => api.orders.list({ ...filters, ...page }),
     poll: ({ pages }) => side === 'centre' || pages[0].items.some(mayChange),
+    ...options,
   });
 }
+
+/** Saves the latest orders for offline reading, whether or not their tab is opened. */
+export const useOrdersAtHand = () =>
+  useOrders({ status: null }, { poll: false, notifyOnChangeProps: [] });
 
 export function useOrder(id) {
   const api = useApi();

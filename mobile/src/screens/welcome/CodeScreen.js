@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CodeEntry, EmptyState, Notice, Screen } from '../../components';
+import { CodeEntry, EmptyState, Screen } from '../../components';
 import { useAbout, useOpenLink, useServices } from '../../hooks';
 
 export function CodeScreen({ route }) {
@@ -22,9 +22,7 @@ export function CodeScreen({ route }) {
         onSuccess: session.start,
         refusals: { business_suspended: setSuspension },
       }}
-    >
-      <Notice tone="neutral" message={t('welcome.membersOnly')} />
-    </CodeEntry>
+    />
   );
 }
 
