@@ -23,5 +23,7 @@ module.exports = api => {
       // zod uses this syntax, and the preset does not compile it.
       '@babel/plugin-transform-export-namespace-from',
     ],
+    // Leaves out the Paper components that no screen uses.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   };
 };

@@ -36,6 +36,7 @@ function bundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--bundle-output=${script}`,
     `--sourcemap-output=${sourceMap}`,
     `--assets-dest=${folder}`,
