@@ -26,8 +26,8 @@ test('A buyer is rejected, applies again, is approved and then revoked', async (
 
   await buyer.tap('Apply again');
   await decide('Approve');
-  await expect(buyer.button('Search here')).toBeVisible();
-  await buyer.tab('Account').click();
+  await buyer.tap('Search here');
+  await expect(buyer.page.getByLabel(/: Çukurova Oto$/)).toBeVisible();
 
   await staff.choice('Approved 1').click();
   await decide('Revoke approval', 'Vadesi geçmiş borç.');

@@ -1,10 +1,7 @@
 export const centreConsole = {
   orders: {
     search: 'Order number or buyer',
-    empty: {
-      title: 'No orders here',
-      message: 'This list updates by itself as orders arrive and move on.',
-    },
+    noneYet: 'Orders from the buyers you approve appear here by themselves.',
     noMatch: {
       title: 'No order found',
       message:

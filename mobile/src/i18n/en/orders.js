@@ -19,7 +19,7 @@ export const orders = {
   },
   noneInStatus: {
     title: 'No orders here',
-    message: 'None of your orders is in this status now.',
+    message: 'No order is in this status right now.',
     action: 'Show all orders',
   },
   retryPayment: 'Retry payment',

@@ -1,10 +1,7 @@
 export const centreConsole = {
   orders: {
-    search: 'Sipariş no veya müşteri',
-    empty: {
-      title: 'Burada sipariş yok',
-      message: 'Siparişler geldikçe bu liste kendiliğinden güncellenir.',
-    },
+    search: 'Sipariş no, müşteri',
+    noneYet: 'Onayladığınız müşterilerin siparişleri buraya düşer.',
     noMatch: {
       title: 'Sipariş bulunamadı',
       message: 'Numaranın son hanelerini veya unvanın bir kısmını deneyin.',

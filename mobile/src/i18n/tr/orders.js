@@ -19,7 +19,7 @@ export const orders = {
   },
   noneInStatus: {
     title: 'Burada sipariş yok',
-    message: 'Şu anda bu durumda bir siparişiniz bulunmuyor.',
+    message: 'Şu anda bu durumda sipariş bulunmuyor.',
     action: 'Tüm siparişleri göster',
   },
   retryPayment: 'Kartla öde',

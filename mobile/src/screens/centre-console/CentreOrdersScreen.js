@@ -1,10 +1,8 @@
 import { OPEN_ORDER_STATUSES, ORDER_STATUSES } from '@otobanko/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PagedList, Screen, SearchBox, StatusFilter } from '../../components';
-import { MoveDialog } from '../orders/MoveDialog';
-import { OrderCard } from '../orders/OrderCard';
-import { useOrders, useSavedNote } from '../orders/useOrders';
+import { SearchBox, StatusFilter } from '../../components';
+import { OrderList } from '../orders/OrderList';
 import { useOrderCounts } from './useOrderCounts';
 
 /** Open orders are worked in turn. A search looks in every status. */
@@ -19,8 +17,6 @@ export function CentreOrdersScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState('submitted');
   const [q, setQ] = useState('');
-  const [move, setMove] = useState(null);
-  const orders = useOrders(filtersFor(status, q));
   const counts = useOrderCounts();
 
   const noMatch = {
@@ -29,44 +25,25 @@ export function CentreOrdersScreen() {
     message: t('console.orders.noMatch.message'),
   };
   const noOrders = {
-    icon: 'clipboard-check-outline',
-    title: t('console.orders.empty.title'),
-    message: t('console.orders.empty.message'),
-    action: status && {
-      label: t('orders.noneInStatus.action'),
-      variant: 'secondary',
-      onPress: () => setStatus(null),
-    },
+    title: t('orders.empty.title'),
+    message: t('console.orders.noneYet'),
   };
 
   return (
-    <Screen
-      title={t('labels.tab.Orders')}
-      offlineNote={useSavedNote(orders)}
-      scroll={false}
+    <OrderList
+      filters={filtersFor(status, q)}
+      onShowAll={() => setStatus(null)}
+      empty={q ? noMatch : noOrders}
     >
-      <PagedList
-        query={orders}
-        filters={
-          <>
-            <SearchBox
-              placeholder={t('console.orders.search')}
-              onSearch={setQ}
-            />
-            {!q && (
-              <StatusFilter
-                statuses={[...ORDER_STATUSES, null]}
-                counts={counts}
-                value={status}
-                onChange={setStatus}
-              />
-            )}
-          </>
-        }
-        renderItem={order => <OrderCard order={order} onMove={setMove} />}
-        empty={q ? noMatch : noOrders}
-      />
-      {move && <MoveDialog {...move} onClose={() => setMove(null)} />}
-    </Screen>
+      <SearchBox placeholder={t('console.orders.search')} onSearch={setQ} />
+      {!q && (
+        <StatusFilter
+          statuses={[...ORDER_STATUSES, null]}
+          counts={counts}
+          value={status}
+          onChange={setStatus}
+        />
+      )}
+    </OrderList>
   );
 }
