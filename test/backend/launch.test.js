@@ -4,12 +4,12 @@ import { after, before, describe, it } from 'node:test';
 import { startInbox } from '../../dev/inbox.js';
 import { createDatabase, dropDatabase } from '../../dev/postgres.js';
 import { cartItem, scenario } from '../../dev/scenario.js';
+import { newDatabaseUrl } from '../../dev/scratch-stack.js';
 import { spawnServer } from '../../dev/server-process.js';
 import { LOCAL_SETTINGS } from '../../dev/settings.js';
 import { until } from '../../dev/until.js';
 import { flags, runToEnd } from '../support/programs.js';
 import { readSample } from '../support/samples.js';
-import { newDatabaseUrl } from '../support/server.js';
 import { beginUpload } from '../support/stock-feed.js';
 
 const inbox = await startInbox();

@@ -1,27 +1,10 @@
-import { randomBytes } from 'node:crypto';
-import { freePort, HOST } from '../../dev/ports.js';
-import { dropDatabase, siblingUrl } from '../../dev/postgres.js';
-import { LOCAL_SETTINGS } from '../../dev/settings.js';
-import { startStack } from '../../dev/stack.js';
+import { startScratchStack } from '../../dev/scratch-stack.js';
 
-export const newDatabaseUrl = () =>
-  siblingUrl(`otobanko_test_${randomBytes(6).toString('hex')}`);
-
-/** The development stack on a database of its own, which `stop` drops. */
+/** The real server on a database of its own, with what tests ask of it. */
 export async function startServer(settings) {
-  const PORT = await freePort();
-  const DATABASE_URL = newDatabaseUrl();
   const logs = [];
-  const stack = await startStack(
-    {
-      ...LOCAL_SETTINGS,
-      DATABASE_URL,
-      PORT,
-      PUBLIC_URL: `http://${HOST}:${PORT}`,
-      DATABASE_POOL_SIZE: 5,
-      CODES_PER_IP_PER_HOUR: 10_000,
-      ...settings,
-    },
+  const stack = await startScratchStack(
+    { DATABASE_POOL_SIZE: 5, CODES_PER_IP_PER_HOUR: 10_000, ...settings },
     { onLog: line => logs.push(line) },
   );
 
@@ -39,11 +22,6 @@ export async function startServer(settings) {
     async sweep() {
       await stack.db.raw(`select graphile_worker.add_job('sweep')`);
       await stack.mailDelivered();
-    },
-
-    async stop() {
-      await stack.stop();
-      await dropDatabase(DATABASE_URL);
     },
   };
 }
