@@ -89,13 +89,11 @@ async function play(steps) {
   };
 }
 
-function forAnySteps({ phones, without }, check) {
-  const oneOf = (...values) =>
-    fc.constantFrom(...values.filter(value => value !== without));
+function forAnySteps({ phones }, check) {
   const step = fc.record({
     phone: fc.nat(phones - 1),
-    connection: oneOf('good', 'losesRequests', 'losesReplies'),
-    action: oneOf('add', 'add', 'order', 'refresh', 'restart'),
+    connection: fc.constantFrom('good', 'losesRequests', 'losesReplies'),
+    action: fc.constantFrom('add', 'add', 'order', 'refresh', 'restart'),
     part: fc.nat(1),
     pieces: fc.integer({ min: 1, max: 9 }),
   });
@@ -120,13 +118,41 @@ test('two phones end with the server’s cart, one line a part', () =>
   }));
 
 // Quantities are absolute, so where both phones edit one line the later edit wins.
-// The two cases are apart because, once the other phone has ordered a line, a save
-// without a reply leaves no way to tell whether its pieces were in that order.
-test.each([
-  ['double a piece after a lost reply', 'order'],
-  ['bring an ordered piece back from a stale cart', 'losesReplies'],
-])('two phones never %s', (name, without) =>
-  forAnySteps({ phones: 2, without }, ({ added, kept }) => {
+test('two phones never double a piece or bring an ordered one back', () =>
+  forAnySteps({ phones: 2 }, ({ added, kept }) => {
     expect(kept).toBeLessThanOrEqual(added);
-  }),
+  }));
+
+test.each([
+  [
+    'added the same part',
+    [
+      [0, 'add'],
+      [1, 'add'],
+    ],
+  ],
+  [
+    'ordered the line',
+    [
+      [0, 'add'],
+      [1, 'order'],
+      [0, 'add'],
+    ],
+  ],
+])(
+  'a stale phone keeps its new pieces after the other %s',
+  async (name, actions) => {
+    const step = (phone, action) => ({
+      phone,
+      action,
+      connection: 'good',
+      part: 0,
+      pieces: 2,
+    });
+    const { added, kept } = await play(
+      actions.map(([phone, action]) => step(phone, action)),
+    );
+
+    expect(kept).toBe(added);
+  },
 );

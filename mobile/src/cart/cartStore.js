@@ -11,39 +11,46 @@ export function createCartStore({ api, storage, onError }) {
   });
   const store = createStore(
     stateOf(
-      storage.read('cart') ?? { saved: NEW_CART, edits: [], isKnown: false },
+      storage.read('cart') ?? {
+        saved: NEW_CART,
+        edits: [],
+        sent: [],
+        isKnown: false,
+      },
     ),
   );
   let lastTurn = Promise.resolve();
 
-  function keep(saved, edits) {
-    const cart = { saved, edits, isKnown: true };
+  /** `sent` holds each open edit as the server may already have it. */
+  function keep(change) {
+    const { saved, edits, sent } = { ...store.get(), ...change };
+    const isOpen = ({ id }) => edits.some(edit => edit.id === id);
+    const cart = { saved, edits, sent: sent.filter(isOpen), isKnown: true };
     storage.write('cart', cart);
     store.set(stateOf(cart));
   }
 
   /** Takes the server's cart, and forgets the edits that it has `settled`. */
   function adopt(cart, settled = []) {
-    const { saved, edits } = store.get();
-    keep(
-      cart,
-      rebase(
-        edits.filter(edit => !settled.includes(edit)),
-        saved,
-        cart,
-      ),
-    );
+    const { saved, edits, sent } = store.get();
+    const open = edits.filter(edit => !settled.includes(edit));
+    keep({
+      saved: cart,
+      edits: rebase(open, { before: saved, after: cart, sent }),
+    });
   }
 
   async function sendEdits() {
     while (store.get().edits.length > 0) {
-      const { saved, edits, shown } = store.get();
+      const { saved, edits, sent, shown } = store.get();
+      keep({ sent: edits });
       try {
         adopt(
           await api.cart.save({ version: saved.version, items: shown.items }),
           edits,
         );
       } catch (error) {
+        if (error.isRefusal) keep({ sent });
         if (!error.isRefusal || error.code === 'unauthenticated') throw error;
         const isStale = error.code === 'stale';
         adopt(await api.cart.get(), isStale ? [] : edits);
@@ -59,8 +66,7 @@ export function createCartStore({ api, storage, onError }) {
   }
 
   function edit(change) {
-    const { saved, edits } = store.get();
-    keep(saved, withEdit(edits, change));
+    keep({ edits: withEdit(store.get().edits, change) });
     inTurn(sendEdits).catch(onError);
   }
 

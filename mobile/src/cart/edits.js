@@ -59,18 +59,21 @@ export function withEdit(edits, edit) {
 
 /**
  * Carries edits over from the cart `before` to the cart `after`. Another phone may have
- * ordered a line that pieces were added to, or added the same part itself.
+ * ordered a line that pieces were added to, or added the same part itself. Pieces that
+ * were already `sent` may be in such an order, so they never move to another line.
  */
-export function rebase(edits, before, after) {
+export function rebase(edits, { before, after, sent }) {
   const untouched = after.items.filter(item => !edits.some(byId(item.id)));
-  return edits.map(edit => {
-    if (!edit.added || edit.quantity === 0 || after.items.some(byId(edit.id)))
-      return edit;
-    if (before.items.some(byId(edit.id)))
-      return addition(untouched, edit.added);
-    const hasTwin = untouched.some(samePart(edit.added.line));
-    return hasTwin
-      ? addition(untouched, { ...edit.added, pieces: edit.quantity })
-      : edit;
+  return edits.flatMap(edit => {
+    const { id, quantity, added } = edit;
+    if (!added || quantity === 0 || after.items.some(byId(id))) return edit;
+
+    const earlier = sent.find(byId(id));
+    const move = pieces =>
+      pieces > 0 ? addition(untouched, { ...added, pieces }) : [];
+    if (before.items.some(byId(id)))
+      return move(added.pieces - (earlier?.added?.pieces ?? 0));
+    const hasTwin = untouched.some(samePart(added.line));
+    return hasTwin ? move(quantity - (earlier?.quantity ?? 0)) : edit;
   });
 }
