@@ -1,5 +1,9 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin knows this theme only as DefaultTheme: its other name bundles all of Paper.
+import {
+  configureFonts,
+  DefaultTheme as MD3LightTheme,
+} from 'react-native-paper';
 import { colors, fonts } from './tokens';
 
 const font = fontFamily => ({ fontFamily, fontWeight: 'normal' });
