@@ -8,6 +8,7 @@ export * from './Chips';
 export * from './Choices';
 export * from './CodeEntry';
 export * from './ContactRows';
+export * from './DecisionButtons';
 export * from './Dialog';
 export * from './Dropdown';
 export * from './Facts';

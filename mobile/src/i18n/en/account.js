@@ -17,7 +17,6 @@ export const account = {
     title: 'Sub-users',
     subtitle: 'Colleagues who order for you',
     seats: {
-      eyebrow: 'Sub-user limit',
       used: '{{used}} of {{limit}} used',
       full: 'The distributor sets the limit. Write to them to raise it.',
     },

@@ -13,7 +13,6 @@ export const admin = {
   },
   list: {
     search: 'Name, tax ID, e-mail or phone',
-    status: 'Status',
     everyType: 'All types',
     noMatch: {
       title: 'No business matches',
@@ -87,8 +86,6 @@ export const admin = {
   member: {
     users: 'Users',
     deletedUser: 'Deleted account',
-    seats: 'Sub-user seats',
-    seatsUsed: '{{used}} of {{limit}} used',
     centres: 'Service centres',
     noLinks: 'It has not applied to a centre yet.',
     openOrders: 'Open orders',
@@ -157,7 +154,7 @@ export const admin = {
       title: 'Replace the main user’s e-mail',
       message:
         'The main user is signed out everywhere, and both addresses are told.',
-      current: 'Now',
+      current: 'Current e-mail',
       field: 'New e-mail',
       hint: 'Whoever holds this address takes over the account, so be sure who is asking.',
       done: 'E-mail replaced.',

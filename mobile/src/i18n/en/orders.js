@@ -10,7 +10,10 @@ export const orders = {
   lines: 'Lines',
   onlyInStock: 'Only {{stock}} in stock',
   history: 'Status history',
-  noEvents: 'Waiting for the centre’s answer.',
+  noEvents: {
+    business: 'Waiting for the centre’s answer.',
+    centre: 'The buyer is waiting for your answer.',
+  },
   event: { ready: 'Ready for pickup' },
   empty: {
     title: 'No orders yet',

@@ -17,7 +17,6 @@ export const account = {
     title: 'Alt kullanıcılar',
     subtitle: 'Adınıza sipariş veren çalışanlar',
     seats: {
-      eyebrow: 'Alt kullanıcı sınırı',
       used: '{{used}} / {{limit}} kullanılıyor',
       full: 'Sınırı distribütör belirler. Artırmak için distribütöre yazın.',
     },
@@ -43,7 +42,7 @@ export const account = {
       done: '{{name}} pasife alındı.',
     },
     reactivate: {
-      label: 'Aktif et',
+      label: 'Aktife al',
       done: '{{name}} yeniden giriş yapabilir.',
     },
   },

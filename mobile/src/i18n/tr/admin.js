@@ -12,8 +12,7 @@ export const admin = {
     title_other: '{{count}} üye',
   },
   list: {
-    search: 'Unvan, VKN, e-posta, telefon',
-    status: 'Durum',
+    search: 'Unvan, VKN, iletişim',
     everyType: 'Tüm türler',
     noMatch: {
       title: 'Eşleşen işletme yok',
@@ -34,8 +33,8 @@ export const admin = {
       holds: 'Yakından bakılması gereken başvurular burada görünür.',
     },
     resubmitted: {
-      label: 'Düzeltilen',
-      none: 'Düzeltilen başvuru yok',
+      label: 'Yeniden gönderilen',
+      none: 'Yeniden gönderilen başvuru yok',
       holds: 'Reddedildikten sonra yeniden gönderilenler burada görünür.',
     },
     rejected: {
@@ -62,8 +61,8 @@ export const admin = {
   },
   review: {
     title: 'İnceleme',
-    waiting: 'Bekleme',
-    applied: 'Başvuru',
+    waiting: 'Bekleme süresi',
+    applied: 'Başvuru tarihi',
     noFlags: 'Bu başvuruda uyarı yok',
     closed: 'Bu kayıt kalıcı olarak kapatıldı; vergi numarası serbest.',
     contact: 'İletişim',
@@ -71,7 +70,7 @@ export const admin = {
   },
   flags: {
     check_digit:
-      'Vergi numarasının sağlaması tutmuyor; bir rakam yanlış yazılmış olabilir.',
+      'Vergi numarasının kontrol hanesi tutmuyor; bir rakam yanlış yazılmış olabilir.',
     placeholder_tax_id: 'Numara uydurma görünüyor. Vergi levhasını isteyin.',
     personal_tax_id:
       '11 haneli numara kişiye aittir. Şahıs işletmesi mi, tüketici mi?',
@@ -88,8 +87,6 @@ export const admin = {
   member: {
     users: 'Kullanıcılar',
     deletedUser: 'Silinmiş hesap',
-    seats: 'Alt kullanıcı hakkı',
-    seatsUsed: '{{used}} / {{limit}} kullanımda',
     centres: 'Yetkili servisler',
     noLinks: 'Henüz hiçbir servise başvurmadı.',
     openOrders: 'Açık sipariş',
@@ -130,7 +127,7 @@ export const admin = {
       title: 'Üyelik askıya alınsın mı?',
       message:
         'Kullanıcıların oturumu hemen kapanır, yeniden giriş yapamazlar. Servisler açık siparişleri tamamlayabilir.',
-      users: 'Kullanıcı',
+      users: 'Etkilenen kullanıcı',
       done: 'Askıya alındı: {{name}}',
     },
     reactivate: {
@@ -158,10 +155,10 @@ export const admin = {
     },
     email: {
       label: 'E-postayı değiştir',
-      title: 'Giriş adresini değiştir',
+      title: 'Ana kullanıcının e-postasını değiştir',
       message:
         'Ana kullanıcının tüm oturumları kapanır, iki adrese de bilgi verilir.',
-      current: 'Şu anki',
+      current: 'Mevcut e-posta',
       field: 'Yeni e-posta',
       hint: 'Hesap bu adresin sahibine geçer; talebin kimden geldiğinden emin olun.',
       done: 'E-posta değiştirildi.',

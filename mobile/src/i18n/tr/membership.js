@@ -28,7 +28,7 @@ export const membership = {
     },
   },
   form: {
-    taxIdExample: 'VKN ya da T.C. kimlik no',
+    taxIdExample: 'VKN veya TCKN',
     checkDigit: {
       title: 'Vergi numarası hatalı olabilir',
       message: 'Vergi levhanızla karşılaştırın. Doğruysa devam edebilirsiniz.',
@@ -59,7 +59,7 @@ export const membership = {
       message: '{{value}} ile giriş yapın ya da başka bir adresle başvurun.',
       correct: 'Başka e-posta kullan',
     },
-    notYours: 'Destek isteyin',
+    notYours: 'Distribütörden destek isteyin',
   },
   status: {
     eyebrow: 'Üyelik',
@@ -96,7 +96,7 @@ export const membership = {
       subtitle: 'Dilediğiniz kadar servise, tek dokunuşla',
     },
     order: {
-      title: 'Parça sorgular, sipariş verirsiniz',
+      title: 'Parça arar, sipariş verirsiniz',
       subtitle: 'İlk servis sizi onaylar onaylamaz',
     },
   },

@@ -10,7 +10,10 @@ export const orders = {
   lines: 'Parçalar',
   onlyInStock: 'Stokta {{stock}} adet var',
   history: 'Durum geçmişi',
-  noEvents: 'Servisin yanıtı bekleniyor.',
+  noEvents: {
+    business: 'Servisin yanıtı bekleniyor.',
+    centre: 'Müşteri yanıtınızı bekliyor.',
+  },
   event: { ready: 'Teslime hazır' },
   empty: {
     title: 'Henüz sipariş yok',

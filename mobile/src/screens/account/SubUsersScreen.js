@@ -59,7 +59,7 @@ function Seats({ used, limit }) {
   const { t } = useTranslation();
   return (
     <DarkCard
-      eyebrow={t('account.subUsers.seats.eyebrow')}
+      eyebrow={t('fields.subUserLimit')}
       title={t('account.subUsers.seats.used', { used, limit })}
       message={used >= limit && t('account.subUsers.seats.full')}
       progress={limit > 0 ? Math.min(used / limit, 1) : undefined}

@@ -86,7 +86,7 @@ export function BusinessList({ views, counts, ...heading }) {
           <>
             <SearchBox placeholder={t('admin.list.search')} onSearch={setQ} />
             <FilterChips
-              label={t('admin.list.status')}
+              label={t('common.statusFilter')}
               options={views.map(value => ({
                 value,
                 label: t(`admin.views.${value}.label`),

@@ -39,8 +39,8 @@ export function MemberCards({ business, onTask }) {
         ))}
         <Divider />
         <FactRow
-          label={t('admin.member.seats')}
-          value={t('admin.member.seatsUsed', {
+          label={t('fields.subUserLimit')}
+          value={t('account.subUsers.seats.used', {
             used: seatsUsedBy(business),
             limit: business.subUserLimit,
           })}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, QueryView, Row, Screen, Text } from '../../components';
+import { DecisionButtons, QueryView, Screen, Text } from '../../components';
 import { Findings } from './Findings';
 import { HistoryCard } from './History';
 import { MeanwhileDialog } from './MeanwhileDialog';
@@ -10,18 +10,6 @@ import { useBusinessCounts, useNextApplication } from './useBusinesses';
 import { useReview } from './useReview';
 
 const VERDICTS = ['approve', 'reject'];
-const AGAINST = { variant: 'danger', grow: 1 };
-const IN_FAVOUR = { variant: 'primary', grow: 2 };
-
-/** In the order of the footer, where the favourable one is nearest the thumb. */
-const DECISION_BUTTONS = Object.entries({
-  reject: AGAINST,
-  suspend: AGAINST,
-  release: AGAINST,
-  approve: IN_FAVOUR,
-  reopen: IN_FAVOUR,
-  reactivate: IN_FAVOUR,
-});
 
 /** With a `place` in the queue, a verdict leads straight on to the next application. */
 export function ReviewScreen({ navigation, route }) {
@@ -48,10 +36,15 @@ export function ReviewScreen({ navigation, route }) {
       back
       title={t('admin.review.title')}
       subtitle={place && <WaitingCount />}
+      offlineNote={t('account.offline')}
       onRefresh={query.refetch}
       footer={
         business?.actions.length > 0 && (
-          <Decisions actions={business.actions} onChoose={review.open} />
+          <DecisionButtons
+            actions={business.actions}
+            labelOf={action => t(`admin.tasks.${action}.label`)}
+            onChoose={review.open}
+          />
         )
       }
     >
@@ -86,23 +79,5 @@ function WaitingCount() {
         {t('admin.queue.title', { count: counts.pending })}
       </Text>
     )
-  );
-}
-
-function Decisions({ actions, onChoose }) {
-  const { t } = useTranslation();
-  return (
-    <Row wrap>
-      {DECISION_BUTTONS.filter(([action]) => actions.includes(action)).map(
-        ([action, look]) => (
-          <Button
-            key={action}
-            {...look}
-            label={t(`admin.tasks.${action}.label`)}
-            onPress={() => onChoose(action)}
-          />
-        ),
-      )}
-    </Row>
   );
 }

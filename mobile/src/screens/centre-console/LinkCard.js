@@ -2,34 +2,28 @@ import { formatPhone, LINK_MOVES } from '@otobanko/shared';
 import { useTranslation } from 'react-i18next';
 import {
   BUSINESS_TYPE_ICONS,
-  Button,
   CallButton,
   Card,
   Column,
+  DecisionButtons,
   IconRow,
   Notice,
   Row,
   TaxTiles,
   Text,
 } from '../../components';
-import { useDates, useOffline } from '../../hooks';
+import { useDates } from '../../hooks';
 import { dotted } from '../../utils/text';
 
-const BUTTONS = [
-  { action: 'reject', variant: 'danger', grow: 1 },
-  { action: 'approve', variant: 'primary', grow: 2 },
-  { action: 'revoke', variant: 'danger', grow: 1 },
-];
+const actionsFrom = status =>
+  Object.keys(LINK_MOVES).filter(action => LINK_MOVES[action].from === status);
 
 /** A business that applied to the centre. `onDecide` gets `{link, action}`. */
 export function LinkCard({ link, onDecide }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const isOffline = useOffline();
   const { business, status, reason } = link;
-  const buttons = BUTTONS.filter(
-    ({ action }) => LINK_MOVES[action].from === status,
-  );
+  const actions = actionsFrom(status);
   return (
     <Card>
       <IconRow
@@ -53,18 +47,12 @@ export function LinkCard({ link, onDecide }) {
       {reason ? (
         <Notice tone="neutral" title={t('fields.reason')} message={reason} />
       ) : null}
-      {buttons.length > 0 && (
-        <Row wrap>
-          {buttons.map(({ action, ...look }) => (
-            <Button
-              key={action}
-              {...look}
-              label={t(`console.links.${action}.label`)}
-              disabled={isOffline}
-              onPress={() => onDecide({ link, action })}
-            />
-          ))}
-        </Row>
+      {actions.length > 0 && (
+        <DecisionButtons
+          actions={actions}
+          labelOf={action => t(`console.links.${action}.label`)}
+          onChoose={action => onDecide({ link, action })}
+        />
       )}
     </Card>
   );

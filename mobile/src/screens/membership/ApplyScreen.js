@@ -23,15 +23,17 @@ export function ApplyScreen({ navigation }) {
     navigation.popTo('Welcome');
   }
 
+  function correct(field) {
+    submission.returnToForm();
+    draft.goTo(stepWith(field));
+  }
+
   if (conflict) {
     return (
       <Conflict
         {...conflict}
         onSignIn={() => navigation.popTo('Welcome', { email: conflict.email })}
-        onCorrect={() => {
-          submission.returnToForm();
-          draft.goTo(stepWith(conflict.field));
-        }}
+        onCorrect={() => correct(conflict.field)}
       />
     );
   }
@@ -43,7 +45,13 @@ export function ApplyScreen({ navigation }) {
         title={t('membership.apply.confirmEmail')}
         submitLabel={t('membership.apply.confirmAndSend')}
         command={submission.command}
-      />
+      >
+        <Button
+          variant="secondary"
+          label={t('membership.conflict.email.correct')}
+          onPress={() => correct('email')}
+        />
+      </CodeEntry>
     );
   }
   return draft.step === REVIEW_STEP ? (

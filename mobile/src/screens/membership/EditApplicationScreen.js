@@ -43,7 +43,7 @@ export function EditApplicationScreen({ navigation }) {
   const save = useSaveApplication({
     form,
     success: t(`membership.${mode}.done`),
-    onSaved: leave,
+    onDone: leave,
   });
 
   useBackGuard(form.formState.isDirty, () => setLeaving(true));

@@ -11,7 +11,7 @@ export function useApplication() {
   });
 }
 
-export function useSaveApplication({ form, success, onSaved }) {
+export function useSaveApplication({ form, success, onDone }) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useCommand({
@@ -21,8 +21,9 @@ export function useSaveApplication({ form, success, onSaved }) {
     invalidates: [queryKeys.application],
     onSuccess(application) {
       queryClient.setQueryData(queryKeys.application, application);
-      onSaved();
+      onDone();
     },
+    onConflict: onDone,
     refusals: {
       duplicate_tax_id: ({ code }) =>
         form.setError('taxId', { message: code }, { shouldFocus: true }),

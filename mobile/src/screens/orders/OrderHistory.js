@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Text, Timeline } from '../../components';
 import { useDates } from '../../hooks';
+import { useSide } from './useOrders';
 
 const ENDING_TONES = {
   completed: 'good',
@@ -11,10 +12,11 @@ const ENDING_TONES = {
 export function OrderHistory({ events }) {
   const { t } = useTranslation();
   const dates = useDates();
+  const side = useSide();
   return (
     <Card title={t('orders.history')}>
       {events.length === 0 ? (
-        <Text variant="small">{t('orders.noEvents')}</Text>
+        <Text variant="small">{t(`orders.noEvents.${side}`)}</Text>
       ) : (
         <Timeline
           entries={events.map(({ to, reason, at }) => ({
