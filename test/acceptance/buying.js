@@ -36,4 +36,7 @@ export async function submitUnpaid(phone) {
   await phone.tap('Submit');
 }
 
+export const terminalButton = (phone, name) =>
+  phone.page.frameLocator('iframe').getByRole('button', { name, exact: true });
+
 export const orderHeading = phone => phone.heading(/^ORD-\d{4}-\d{6}$/);

@@ -6,11 +6,9 @@ import {
   orderHeading,
   ordersOf,
   submitUnpaid,
+  terminalButton,
 } from './buying.js';
 import { expect, test } from './fixtures.js';
-
-const terminalButton = (phone, name) =>
-  phone.page.frameLocator('iframe').getByRole('button', { name, exact: true });
 
 test('Check 7: Multi-centre cart', async ({ given, openPhone }) => {
   const centres = [
@@ -119,7 +117,8 @@ test('A paid order with shipping and a separate invoice address', async ({
   for (const [index, text] of typed.entries())
     await buyer.dialog.getByRole('textbox').nth(index).fill(text);
   await buyer.page.getByLabel(/^City:/).click();
-  await buyer.page.getByLabel('Adana', { exact: true }).click();
+  await buyer.field('Type to filter').fill('izm');
+  await buyer.page.getByLabel('İzmir', { exact: true }).click();
   await buyer.answer('Save address');
   await expect(buyer.dialog).toBeHidden();
 
@@ -130,7 +129,7 @@ test('A paid order with shipping and a separate invoice address', async ({
   expect(await centre.staff.get(`/orders/${id}`)).toMatchObject({
     paymentStatus: 'paid',
     shippingAddress: member.form.address,
-    invoiceAddress: { label: 'Muhasebe', city: 'Adana' },
+    invoiceAddress: { label: 'Muhasebe', city: 'İzmir' },
   });
 });
 

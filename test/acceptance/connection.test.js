@@ -1,4 +1,4 @@
-import { cartItem } from '../../dev/scenario.js';
+import { BRAKE_PADS, cartItem } from '../../dev/scenario.js';
 import {
   memberWithCart,
   OIL_FILTER,
@@ -7,6 +7,7 @@ import {
   ordersOf,
   search,
   submitUnpaid,
+  terminalButton,
 } from './buying.js';
 import { expect, test } from './fixtures.js';
 
@@ -21,6 +22,18 @@ async function submitAndLoseReply(buyer, centre) {
   await submitUnpaid(buyer);
   await expect(buyer.text('Your order is not confirmed')).toBeVisible();
   await buyer.page.reload();
+}
+
+/** Holds the next order back while the buyer leaves Checkout for Search. */
+async function submitAndLeave(buyer, centre) {
+  await openCheckout(buyer, centre);
+  const held = [];
+  await buyer.page.route('**/api/orders', route => held.push(route));
+  await buyer.tap('Submit');
+  await expect.poll(() => held).toHaveLength(1);
+  await buyer.tap('Back');
+  await buyer.tab('Search').click();
+  await held[0].continue();
 }
 
 test('Check 12: Offline', async ({ given, openPhone }) => {
@@ -105,6 +118,55 @@ test('A different order after a lost reply is told of the first, and keeps its l
   expect(await member.get('/cart')).toMatchObject({
     items: [{ partNumber: OIL_FILTER.partNumber }],
   });
+});
+
+test('A buyer who leaves a slow submit is told how it ended, and stays where they are', async ({
+  given,
+  openPhone,
+}) => {
+  const { centre, member } = await memberWithCart(given);
+  const buyer = await openPhone(member);
+  await given.stock(centre, [{ ...BRAKE_PADS, unitPrice: '2500.00' }]);
+  await submitAndLeave(buyer, centre);
+  await expect(
+    buyer.text('Nothing was ordered. Prices have changed.'),
+  ).toBeVisible();
+
+  await given.stock(centre, [BRAKE_PADS]);
+  await submitAndLeave(buyer, centre);
+  await expect(
+    buyer.text(/is with the centre, and not paid yet/),
+  ).toBeVisible();
+  await expect(buyer.heading('Find a part')).toBeVisible();
+  await buyer.tap('View order');
+  await expect(orderHeading(buyer)).toBeVisible();
+});
+
+test('A payment whose result is cut off is not asked for again', async ({
+  given,
+  openPhone,
+}) => {
+  const { centre, member } = await memberWithCart(given);
+  const buyer = await openPhone(member);
+  await openCheckout(buyer, centre);
+  const started = buyer.page.waitForResponse('**/payments');
+  await buyer.tap('Submit');
+  const { returnUrl } = await (await started).json();
+  const [{ id }] = await ordersOf(member);
+
+  // The page says that the card was charged, and the centre's callback is still to come.
+  await buyer.page.route('**/close', route => route.abort());
+  await terminalButton(buyer, 'Pay').evaluate(
+    (button, address) => location.assign(address),
+    `${returnUrl}?orderId=${id}&result=success`,
+  );
+  await expect(buyer.heading('The result is not confirmed yet')).toBeVisible();
+  await buyer.tap('Close');
+  await expect(orderHeading(buyer)).toBeVisible();
+
+  await buyer.page.unroute('**/close');
+  await expect(buyer.text('Payment pending')).toBeVisible();
+  await expect(buyer.button('Retry payment')).toBeHidden();
 });
 
 test('An expired session keeps its cart from the next user, and for its own', async ({

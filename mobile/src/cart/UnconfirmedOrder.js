@@ -1,30 +1,27 @@
+import { formatMoney } from '@otobanko/shared';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../components';
 import { useOffline } from '../hooks';
+import { useSubmissions } from './CartProvider';
+import { subtotalOf } from './groups';
 import { useSubmitOrder } from './useSubmitOrder';
-
-export function UnconfirmedNotice({ submission, children }) {
-  const { t } = useTranslation();
-  return (
-    <Notice
-      role="alert"
-      title={t('checkout.unconfirmed.title')}
-      message={t('checkout.unconfirmed.message', {
-        centre: submission.centreName,
-      })}
-    >
-      {children}
-    </Notice>
-  );
-}
 
 /** The order's lines may have left the cart already, so this repeats the stored request. */
 export function UnconfirmedOrder({ submission }) {
   const { t } = useTranslation();
   const isOffline = useOffline();
   const submit = useSubmitOrder();
+  const [, keep] = useSubmissions();
+  const { key, request, centreName } = submission;
   return (
-    <UnconfirmedNotice submission={submission}>
+    <Notice
+      role="alert"
+      title={t('checkout.unconfirmed.title')}
+      message={t('checkout.unconfirmed.message', {
+        centre: centreName,
+        amount: formatMoney(subtotalOf(request.lines)),
+      })}
+    >
       <Button
         variant="secondary"
         label={t('checkout.unconfirmed.action')}
@@ -32,6 +29,13 @@ export function UnconfirmedOrder({ submission }) {
         loading={submit.isPending}
         onPress={() => submit.run(submission)}
       />
-    </UnconfirmedNotice>
+      <Button
+        variant="link"
+        label={t('checkout.unconfirmed.dismiss')}
+        disabled={submit.isPending}
+        // The key stays, so the next order still learns whether this one arrived.
+        onPress={() => keep(request.centreId, { key })}
+      />
+    </Notice>
   );
 }

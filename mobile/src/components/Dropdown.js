@@ -1,4 +1,5 @@
 import { foldText } from '@otobanko/shared';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown as ElementDropdown } from 'react-native-element-dropdown';
@@ -52,16 +53,7 @@ export function Dropdown({
         inverted={false}
         search={searchable}
         searchQuery={matches}
-        renderInputSearch={onSearch => (
-          <TextField
-            aria-label={t('common.filter')}
-            placeholder={t('common.filter')}
-            icon="magnify"
-            autoCorrect={false}
-            onChangeText={onSearch}
-            style={styles.filter}
-          />
-        )}
+        renderInputSearch={onSearch => <Filter onSearch={onSearch} />}
         renderItem={renderOption}
         renderRightIcon={isOpen => (
           <Row style={styles.chevron}>
@@ -79,9 +71,28 @@ export function Dropdown({
   );
 }
 
+function Filter({ onSearch }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <TextField
+      aria-label={t('common.filter')}
+      placeholder={t('common.filter')}
+      icon="magnify"
+      autoCorrect={false}
+      value={text}
+      onChangeText={typed => {
+        setText(typed);
+        onSearch(typed);
+      }}
+      style={styles.filter}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   // Only the box's content takes taps, so the content gives it its height.
-  chevron: { height: sizes.control - 2 },
+  chevron: { height: sizes.control - 2, marginRight: -spacing.xs },
   box: {
     paddingHorizontal: spacing.md,
     borderWidth: 1,

@@ -19,13 +19,14 @@ function showFieldErrors(form, errors = {}) {
  * once offline, and is ignored while an earlier run is under way.
  *
  * A failure goes to its handler in `refusals` (by code), else under the fields
- * of `form`, else into a toast. `onConflict` follows the toast when someone else
- * acted first, so that a dialog whose question is void can close.
+ * of `form`, else to `onError` or into a toast. `onConflict` follows the toast when
+ * someone else acted first, so that a dialog whose question is void can close.
  */
 export function useCommand({
   send,
   success,
   onSuccess,
+  onError,
   onConflict,
   invalidates = [],
   refusals = {},
@@ -51,6 +52,7 @@ export function useCommand({
     onError(failure, input) {
       if (refusals[failure.code]) return refusals[failure.code](failure, input);
       if (form && showFieldErrors(form, failure.errors)) return;
+      if (onError) return onError(failure);
       toast.showError(errorMessage(t, failure));
       if (failure.status === 409) onConflict?.();
     },

@@ -13,6 +13,9 @@ export const checkout = {
   noteExample: 'Plate, job number, pickup time…',
   submit: 'Submit',
   sent: '{{number}} is with the centre.',
+  sentUnpaid: '{{number}} is with the centre, and not paid yet.',
+  refused: 'Nothing was ordered. {{reason}}',
+  viewOrder: 'View order',
   overStock_one:
     '{{count}} line asks for more than the stock. The centre decides.',
   overStock_other:
@@ -39,14 +42,16 @@ export const checkout = {
   unconfirmed: {
     title: 'Your order is not confirmed',
     message:
-      'It may have reached {{centre}}. Submit again to find out: it is never ordered twice.',
+      'The order for {{amount}} may not have reached {{centre}}. Submit again to be sure: it is never ordered twice.',
+    safe: 'Submit again: it is never ordered twice.',
     action: 'Submit again',
+    dismiss: 'Hide this notice',
+    seeCart: 'Your order is not confirmed. Submit it again from the cart.',
   },
   earlier: {
     title: 'Your earlier order went through',
     message:
       'Nothing new was ordered. Lines that were not in it are still in your cart.',
-    action: 'View order',
   },
   gone: {
     title: 'These parts have left your cart',

@@ -3,8 +3,7 @@ export const payment = {
   unknown: {
     title: 'The result is not confirmed yet',
     message:
-      'Do not pay again: the centre reports your payment to us by itself.',
-    action: 'Check again',
+      'Do not pay again yet. Your order shows the result once the connection is back.',
   },
   pageFailed: {
     title: 'The payment page did not load',

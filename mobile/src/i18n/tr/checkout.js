@@ -13,6 +13,9 @@ export const checkout = {
   noteExample: 'Plaka, iş emri no, teslim saati…',
   submit: 'Siparişi gönder',
   sent: '{{number}} servise iletildi.',
+  sentUnpaid: '{{number}} servise iletildi, ödemesi henüz yapılmadı.',
+  refused: 'Sipariş verilmedi. {{reason}}',
+  viewOrder: 'Siparişi gör',
   overStock_one: '{{count}} kalemde stok yetmiyor. Kararı servis verir.',
   overStock_other: '{{count}} kalemde stok yetmiyor. Kararı servis verir.',
   unlisted: '{{parts}} artık servisin listesinde yok.',
@@ -37,14 +40,16 @@ export const checkout = {
   unconfirmed: {
     title: 'Siparişiniz teyit edilemedi',
     message:
-      '{{centre}} siparişi almış olabilir. Öğrenmek için yeniden gönderin; mükerrer sipariş oluşmaz.',
+      '{{centre}}, {{amount}} tutarındaki siparişi almamış olabilir. Emin olmak için yeniden gönderin; mükerrer sipariş oluşmaz.',
+    safe: 'Yeniden gönderin; mükerrer sipariş oluşmaz.',
     action: 'Yeniden gönder',
+    dismiss: 'Bu uyarıyı gizle',
+    seeCart: 'Siparişiniz teyit edilemedi. Sepetten yeniden gönderin.',
   },
   earlier: {
     title: 'Önceki siparişiniz servise ulaşmış',
     message:
       'Yeni sipariş verilmedi. O siparişte olmayan parçalar sepetinizde duruyor.',
-    action: 'Siparişi gör',
   },
   gone: {
     title: 'Bu parçalar artık sepetinizde değil',

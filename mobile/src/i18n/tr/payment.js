@@ -2,8 +2,8 @@ export const payment = {
   title: 'Ödeme',
   unknown: {
     title: 'Sonuç henüz teyit edilemedi',
-    message: 'Tekrar ödemeyin; servis ödemenizi bize kendiliğinden bildirir.',
-    action: 'Yeniden kontrol et',
+    message:
+      'Şimdilik tekrar ödemeyin. Bağlantı gelince sonucu siparişinizde göreceksiniz.',
   },
   pageFailed: {
     title: 'Ödeme sayfası açılamadı',

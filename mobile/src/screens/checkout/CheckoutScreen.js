@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useCartGroups, useUnconfirmedOrders } from '../../cart/CartProvider';
 import { subtotalOf } from '../../cart/groups';
 import { SubtotalRow } from '../../cart/SubtotalRow';
-import {
-  UnconfirmedNotice,
-  UnconfirmedOrder,
-} from '../../cart/UnconfirmedOrder';
-import { Dialog, EmptyState, Screen, Text } from '../../components';
+import { UnconfirmedOrder } from '../../cart/UnconfirmedOrder';
+import { Dialog, EmptyState, Notice, Screen, Text } from '../../components';
 import {
   DeliveryCard,
   InvoiceCard,
@@ -57,7 +54,7 @@ export function CheckoutScreen({ route, navigation }) {
           subject={earlier.orderNumber}
           message={t('checkout.earlier.message')}
           cancelLabel={t('common.close')}
-          confirmLabel={t('checkout.earlier.action')}
+          confirmLabel={t('checkout.viewOrder')}
           onConfirm={() =>
             navigation.replace('Order', { orderId: earlier.orderId })
           }
@@ -78,7 +75,11 @@ function CheckoutForm({ group, unconfirmed, onEarlierOrder }) {
   const footer = (
     <>
       {unconfirmed && !isSubmitting && (
-        <UnconfirmedNotice submission={unconfirmed} />
+        <Notice
+          role="alert"
+          title={t('checkout.unconfirmed.title')}
+          message={!obstacle && t('checkout.unconfirmed.safe')}
+        />
       )}
       {obstacle && (
         <Text variant="small" centred>

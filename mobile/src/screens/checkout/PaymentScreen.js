@@ -40,28 +40,32 @@ export function PaymentScreen({ route, navigation }) {
   );
 }
 
-function PaymentPage({ attempt, start, close, finish, onNavigate, onGiveUp }) {
+function PaymentPage({
+  attempt,
+  start,
+  hasResult,
+  isUnreported,
+  finish,
+  onNavigate,
+  onGiveUp,
+}) {
   const { t } = useTranslation();
   const { PaymentView } = useServices();
   const [hasFailed, setFailed] = useState(false);
 
   if (start.error)
     return <ErrorState error={start.error} onRetry={start.run} />;
-  if (close.error) {
+  if (isUnreported) {
     return (
       <EmptyState
         icon="clock-outline"
         tone="waiting"
         title={t('payment.unknown.title')}
         message={t('payment.unknown.message')}
-        action={{
-          label: t('payment.unknown.action'),
-          onPress: () => close.run(close.input),
-        }}
       />
     );
   }
-  if (!attempt || close.input) return <LoadingState />;
+  if (!attempt || hasResult) return <LoadingState />;
   if (hasFailed) {
     return (
       <EmptyState

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../api/queryKeys';
 import { useSubmitOrder } from '../../cart/useSubmitOrder';
 import { useOffline, useToast } from '../../hooks';
-import { atPrices, firstChoices, obstacleTo, requestFor } from './choices';
+import { atPrices, obstacleTo, requestFor } from './choices';
+import { useChoices } from './useChoices';
 
 export function useCheckout(group, { unconfirmed, onEarlierOrder }) {
   const { t } = useTranslation();
@@ -12,20 +13,15 @@ export function useCheckout(group, { unconfirmed, onEarlierOrder }) {
   const isOffline = useOffline();
   const queryClient = useQueryClient();
   const toast = useToast();
-  const [choices, setChoices] = useState(() =>
-    firstChoices(centre, unconfirmed?.request),
-  );
+  const [choices, choose] = useChoices(group, unconfirmed);
   const [confirmedChanges, setConfirmedChanges] = useState([]);
   const [priceChanges, setPriceChanges] = useState(null);
 
   const lines = atPrices(group.lines, confirmedChanges);
-  const choose = change => setChoices(current => ({ ...current, ...change }));
 
   const command = useSubmitOrder({
     prices_changed: ({ changes }) => setPriceChanges(changes),
     key_used: onEarlierOrder,
-    // The banner and the notice of an unconfirmed order say it better than a toast.
-    offline() {},
     not_found() {
       choose({ shippingAddressId: undefined, invoiceAddressId: undefined });
       queryClient.invalidateQueries({ queryKey: queryKeys.addresses });
@@ -41,7 +37,8 @@ export function useCheckout(group, { unconfirmed, onEarlierOrder }) {
   return {
     lines,
     choices,
-    choose,
+    // While an order is on its way, the screen goes on showing what was sent.
+    choose: change => command.isPending || choose(change),
     obstacle: isOffline ? 'offline' : obstacleTo(group, choices),
     isSubmitting: command.isPending,
     submit: () => submit(lines),
