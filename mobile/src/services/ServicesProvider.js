@@ -34,13 +34,10 @@ function createServices({ api, storage, connectivity, PaymentView }) {
 /** Builds what lives as long as the app from what the host hands in. */
 export function ServicesProvider({ children, ...host }) {
   const [services] = useState(() => createServices(host));
-  const { api, i18n, network } = services;
+  const { i18n, network } = services;
+  const { api } = host;
 
-  // The probe's outcome reaches `network` as every call's does.
-  useEffect(
-    () => network.watch(() => api.service.health().catch(() => {})),
-    [api, network],
-  );
+  useEffect(() => network.watch(() => api.service.health()), [api, network]);
 
   return (
     <ServicesContext value={services}>

@@ -10,11 +10,18 @@ export function createNetwork(connectivity) {
     if (isReachable !== store.get().isReachable) store.set({ isReachable });
   }
 
-  /** Follows the connection, and calls `probe` until a lost server is back. */
+  /**
+   * Follows the connection, and calls `probe` until a lost server is back. A probe
+   * that fails says nothing: it may time out long after a later one was answered.
+   */
   function watch(probe) {
     const probeIfLost = () => {
       const { isConnected, isReachable } = store.get();
-      if (isConnected && !isReachable) probe();
+      if (!isConnected || isReachable) return;
+      probe().then(
+        () => setReachable(true),
+        error => error.code !== 'offline' && setReachable(true),
+      );
     };
     const timer = setInterval(probeIfLost, PROBE_EVERY_MS);
     const unsubscribe = connectivity.subscribe(isConnected => {
