@@ -4,6 +4,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { colors, radii, spacing } from '../theme';
 import { Button } from './Button';
 import { Row } from './Layout';
+import { SecondTapShield } from './SecondTapShield';
 import { Text } from './Text';
 
 /**
@@ -71,6 +72,7 @@ export function Dialog({
           </Row>
         </View>
       </Modal>
+      <SecondTapShield />
     </Portal>
   );
 }

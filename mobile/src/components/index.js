@@ -27,6 +27,7 @@ export * from './QuantityStepper';
 export * from './ReasonDialog';
 export * from './Screen';
 export * from './SearchBox';
+export * from './SecondTapShield';
 export * from './StateViews';
 export * from './StatusFilter';
 export * from './Text';

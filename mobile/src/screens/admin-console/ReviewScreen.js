@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { DecisionButtons, QueryView, Screen, Text } from '../../components';
+import {
+  DecisionButtons,
+  QueryView,
+  Screen,
+  SecondTapShield,
+  Text,
+} from '../../components';
 import { Findings } from './Findings';
 import { HistoryCard } from './History';
 import { MeanwhileDialog } from './MeanwhileDialog';
@@ -40,11 +46,14 @@ export function ReviewScreen({ navigation, route }) {
       onRefresh={query.refetch}
       footer={
         business?.actions.length > 0 && (
-          <DecisionButtons
-            actions={business.actions}
-            labelOf={action => t(`admin.tasks.${action}.label`)}
-            onChoose={review.open}
-          />
+          <>
+            <DecisionButtons
+              actions={business.actions}
+              labelOf={action => t(`admin.tasks.${action}.label`)}
+              onChoose={review.open}
+            />
+            <SecondTapShield />
+          </>
         )
       }
     >
