@@ -22,7 +22,7 @@ export function Card({
       {...props}
     >
       {title && (
-        <Row spread>
+        <Row wrap spread>
           <Text variant="heading" role="heading">
             {title}
           </Text>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   lead: { borderRadius: radii.lead, ...shadow },
-  action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  action: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
   dark: {
     gap: spacing.sm,
     borderRadius: radii.lead,

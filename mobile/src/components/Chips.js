@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touch,
     maxWidth: '100%',
+    paddingVertical: spacing.xs / 2,
     borderRadius: radii.lead,
   },
   chip: {
