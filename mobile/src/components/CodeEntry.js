@@ -14,14 +14,18 @@ import { FormField } from './TextField';
 
 const RESEND_AFTER_SECONDS = 30;
 
+/** It goes by the clock, since timers stand still while the user is in their mail app. */
 function useCountdown(seconds) {
-  const [left, setLeft] = useState(seconds);
+  const [startedAt, setStartedAt] = useState(Date.now);
+  const [now, setNow] = useState(startedAt);
+  const passed = Math.max(0, Math.round((now - startedAt) / 1000));
+  const isRunning = passed < seconds;
   useEffect(() => {
-    if (left === 0) return;
-    const timer = setTimeout(() => setLeft(left - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [left]);
-  return [left, () => setLeft(seconds)];
+    if (!isRunning) return;
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+  return [isRunning ? seconds - passed : 0, () => setStartedAt(Date.now())];
 }
 
 /**
@@ -103,6 +107,7 @@ export function CodeEntry({
           enterKeyHint="done"
           onChangeText={takeDigits}
           onSubmitEditing={submit}
+          fontFamily={fonts.heavy}
           inputStyle={styles.code}
         />
       </Card>
@@ -130,7 +135,6 @@ export function CodeEntry({
 const styles = StyleSheet.create({
   code: {
     height: 60,
-    fontFamily: fonts.heavy,
     fontSize: type.hero.fontSize,
     textAlign: 'center',
   },

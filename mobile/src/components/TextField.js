@@ -30,6 +30,7 @@ export function TextField({
   right,
   style,
   inputStyle,
+  fontFamily,
   ...props
 }) {
   return (
@@ -40,12 +41,15 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           error={Boolean(error)}
+          // iOS brings a field above the keyboard only if the field itself does not scroll.
+          scrollEnabled={false}
           placeholderTextColor={colors.muted}
           outlineStyle={styles.outline}
           style={[styles.input, !props.multiline && styles.oneLine, inputStyle]}
           // Flat, or on the web Paper's own inline padding would win.
           contentStyle={StyleSheet.flatten([
             styles.content,
+            fontFamily && { fontFamily },
             props.multiline && styles.manyLines,
             icon && styles.afterIcon,
             right && styles.beforeRight,

@@ -19,7 +19,13 @@ export function Hero() {
           Otobanko
         </Text>
       </Row>
-      <Text variant="hero" color={colors.inverse} role="heading">
+      {/* It is large already, and any larger it pushes sign-in off the screen. */}
+      <Text
+        variant="hero"
+        color={colors.inverse}
+        role="heading"
+        maxFontSizeMultiplier={1}
+      >
         {t('welcome.headline')}
       </Text>
       <Column gap="md">
