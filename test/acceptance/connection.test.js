@@ -161,6 +161,7 @@ test('A payment whose result is cut off is not asked for again', async ({
     `${returnUrl}?orderId=${id}&result=success`,
   );
   await expect(buyer.heading('The result is not confirmed yet')).toBeVisible();
+  await buyer.expectAccessible();
   await buyer.tap('Close');
   await expect(orderHeading(buyer)).toBeVisible();
 

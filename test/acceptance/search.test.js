@@ -62,6 +62,22 @@ test('A typed number becomes an order in five taps, with one search and one subm
   ]);
 });
 
+test('A double tap adds one piece, and removes one line', async ({
+  given,
+  openPhone,
+}) => {
+  const { centre, member } = await memberWithCart(given);
+  await given.stock(centre, [BRAKE_PADS, OIL_FILTER]);
+  const buyer = await openPhone(member);
+  await search(buyer, OIL_FILTER.partNumber);
+  await buyer.button('Add to cart').dblclick();
+  await expect(buyer.field('Part number')).toBeEmpty();
+
+  await buyer.tab('Cart').click();
+  await buyer.button(`Remove ${BRAKE_PADS.partNumber}`).dblclick();
+  await expect(buyer.field('Quantity')).toHaveValue('1');
+});
+
 test('Wrong input gets a clear message, and the cart is kept', async ({
   given,
   openPhone,
@@ -84,6 +100,9 @@ test('Wrong input gets a clear message, and the cart is kept', async ({
   await buyer.field('Note').fill('x'.repeat(501));
   await expect(buyer.text('Use at most 500 characters.')).toBeVisible();
   await expect(buyer.button('Submit')).toBeDisabled();
+  await buyer.tap('Back');
+  await openCheckout(buyer, centre);
+  await expect(buyer.field('Note')).toHaveValue('x'.repeat(501));
   await expect
     .poll(() => member.get('/cart'))
     .toMatchObject({ items: [{ quantity: 2 }] });

@@ -32,8 +32,13 @@ export function CartProvider({ children }) {
       api,
       storage,
       onError(error) {
-        if (!SAID_ELSEWHERE.includes(error.code))
-          toast.showError(errorMessage(i18n.t, error));
+        if (SAID_ELSEWHERE.includes(error.code)) return;
+        const { t } = i18n;
+        toast.showError(
+          error.isRefusal
+            ? t('cart.refused', { reason: errorMessage(t, error) })
+            : t('cart.unsaved'),
+        );
       },
     }),
   );

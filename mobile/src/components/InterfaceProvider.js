@@ -18,6 +18,7 @@ export function InterfaceProvider({ children }) {
       show: (message, action) => replace({ message, action }),
       showError: message => replace({ message, isError: true }),
       hide: () => setToast(null),
+      hideAction: () => setToast(last => (last?.action ? null : last)),
     };
   }, []);
 

@@ -1,5 +1,5 @@
 import { fields, LIMITS } from '@otobanko/shared';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, type } from '../theme';
@@ -9,26 +9,26 @@ const quantityIn = text =>
   fields.quantity.safeParse(/^\s*\d+\s*$/.test(text) && Number(text)).data;
 
 /**
- * A quantity that can be stepped or typed. While the text is no quantity, `onError`
- * has a field code, and `value` goes back to what it was before the typing.
+ * A quantity that can be stepped or typed. Text that is no quantity is `wrongText`
+ * (else null), and `value` then goes back to what it was before the typing.
  */
 export function QuantityStepper({
   subject,
   value,
+  wrongText,
   disabled,
   onChange,
-  onError,
+  onWrongText,
 }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const [wrongText, setWrongText] = useState(null);
   const beforeTyping = useRef(value);
 
   function take(text) {
     const quantity = quantityIn(text);
-    setWrongText(quantity ? null : text);
-    onError(quantity ? null : 'invalid_quantity');
-    onChange(quantity ?? beforeTyping.current);
+    onWrongText(quantity ? null : text);
+    const next = quantity ?? beforeTyping.current;
+    if (next !== value) onChange(next);
   }
 
   return (
@@ -50,6 +50,7 @@ export function QuantityStepper({
         value={wrongText ?? String(value)}
         onFocus={() => (beforeTyping.current = value)}
         onChangeText={take}
+        onBlur={() => wrongText === '' && onWrongText(null)}
         style={[
           styles.input,
           { width: sizes.touch * Math.max(1, fontScale) },

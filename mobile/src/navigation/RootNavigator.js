@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring, useQuery } from '@tanstack/react-query';
 import { StatusBar } from 'react-native';
 import { useProfileQuery } from '../auth/useProfileQuery';
-import { useProfile } from '../hooks';
+import { useProfile, useToast } from '../hooks';
 import { navigationTheme } from '../theme';
 import { AdminNavigator } from './AdminNavigator';
 import { ApplicantNavigator } from './ApplicantNavigator';
@@ -27,6 +27,7 @@ function standingOf(profile) {
 export function RootNavigator() {
   const standing = standingOf(useProfile());
   const Navigator = NAVIGATORS[standing];
+  const toast = useToast();
   useQuery(useProfileQuery());
 
   // The cache is back within a frame, and then saved screens open with no spinner.
@@ -37,6 +38,7 @@ export function RootNavigator() {
       key={standing}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
+      onStateChange={toast.hideAction}
     >
       <StatusBar barStyle="dark-content" />
       <Navigator />

@@ -82,11 +82,7 @@ function TabButton({ name, badge, isChosen, onPress }) {
       </Text>
       {badge > 0 && (
         <View style={styles.badge}>
-          <Text
-            variant="tiny"
-            color={colors.inverse}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
+          <Text variant="tiny" color={colors.inverse} allowFontScaling={false}>
             {badge > 99 ? '99+' : badge}
           </Text>
         </View>

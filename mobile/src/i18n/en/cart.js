@@ -9,6 +9,9 @@ export const cart = {
   fewer: 'One fewer',
   remove: 'Remove {{partNumber}}',
   removed: '{{partNumber}} removed.',
+  refused: 'Your change to the cart was not saved. {{reason}}',
+  unsaved:
+    'Something went wrong on our side. Your change is kept on this phone.',
   undo: 'Undo',
   overStock: 'Only {{stock}} in stock. The centre decides.',
   noStock: 'None in stock. You can still order, and the centre decides.',

@@ -21,7 +21,7 @@ export const search = {
   none: {
     title: 'No result at this centre.',
     message:
-      '{{part}} is not among its {{brands}} parts, so check the number or try another centre.',
+      'It lists no {{part}} for {{brands}}. Check the number, or try another centre.',
     action: 'Search all brands',
   },
   noCentre: {

@@ -3,7 +3,7 @@ export const search = {
   offline: 'arama için bağlantı gerekir',
   centre: 'Servis',
   brand: 'Marka',
-  allBrands: 'Her marka',
+  allBrands: 'Tüm markalar',
   partNumber: 'Parça numarası',
   submit: 'Ara',
   recent: 'Son aramalar',
@@ -21,7 +21,7 @@ export const search = {
   none: {
     title: 'Bu serviste sonuç yok.',
     message:
-      '{{part}}, servisin {{brands}} parçaları arasında yok; numarayı kontrol edin ya da başka servise bakın.',
+      'Servisin {{brands}} parçaları arasında {{part}} yok. Numarayı kontrol edin ya da başka bir serviste arayın.',
     action: 'Tüm markalarda ara',
   },
   noCentre: {

@@ -1,5 +1,6 @@
 import { formatMoney, lineTotal } from '@otobanko/shared';
-import { memo, useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCart } from '../../cart/CartProvider';
 import { isListed } from '../../cart/groups';
@@ -13,27 +14,22 @@ import {
   Row,
   Text,
 } from '../../components';
-import { useOffline, useToast } from '../../hooks';
+import { useOffline } from '../../hooks';
 import { colors } from '../../theme';
 import { dotted } from '../../utils/text';
 
 /** Takes the line's fields one by one, so that a tap redraws one line of two hundred. */
-export const CartLine = memo(function CartLine({ orderable, ...line }) {
+export const CartLine = memo(function CartLine({
+  orderable,
+  onRemove,
+  ...line
+}) {
   const { t } = useTranslation();
   const cart = useCart();
   const isOffline = useOffline();
-  const toast = useToast();
-  const [error, setError] = useState(null);
   const { id, partNumber, brand, description, quantity, priceSeen, stock } =
     line;
-
-  function remove() {
-    const undo = cart.remove(id);
-    toast.show(
-      t('cart.removed', { partNumber }),
-      orderable ? { label: t('cart.undo'), onPress: undo } : undefined,
-    );
-  }
+  const [wrongText, setWrongText] = useRecyclingState(null, [id]);
 
   return (
     <Column gap="sm">
@@ -59,18 +55,19 @@ export const CartLine = memo(function CartLine({ orderable, ...line }) {
             color={colors.muted}
             label={t('cart.remove', { partNumber })}
             disabled={isOffline}
-            onPress={remove}
+            onPress={() => onRemove({ id, partNumber, orderable })}
           />
           <QuantityStepper
             subject={dotted(partNumber, brand)}
             value={quantity}
+            wrongText={wrongText}
             disabled={isOffline}
             onChange={next => cart.setQuantity(id, next)}
-            onError={setError}
+            onWrongText={setWrongText}
           />
         </Row>
       </Row>
-      {error && <FieldError code={error} />}
+      {wrongText ? <FieldError code="invalid_quantity" /> : null}
       <OverStockNotice quantity={quantity} stock={stock} />
       {orderable && !isListed(line) && (
         <Notice tone="bad" message={t('cart.unlisted')} />

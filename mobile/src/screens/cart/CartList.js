@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { subtotalOf } from '../../cart/groups';
@@ -14,6 +15,7 @@ import {
 import { colors, radii, spacing } from '../../theme';
 import { dotted } from '../../utils/text';
 import { CartLine } from './CartLine';
+import { useRemoveLine } from './useRemoveLine';
 
 // Under more lines than these, a group's Checkout would be a long scroll away.
 const LONG_GROUP = 3;
@@ -25,7 +27,7 @@ const rowsOf = group => [
   { kind: 'bottom', id: `bottom ${group.centre.id}`, group },
 ];
 
-const renderRow = ({ item: { kind, group, line } }) => (
+const renderRow = ({ item: { kind, group, line }, extraData: onRemove }) => (
   <View
     style={[
       styles.row,
@@ -35,18 +37,28 @@ const renderRow = ({ item: { kind, group, line } }) => (
   >
     {kind === 'top' ? <GroupHeading group={group} /> : <Divider />}
     {kind === 'line' && (
-      <CartLine key={line.id} orderable={group.centre.orderable} {...line} />
+      <CartLine
+        orderable={group.centre.orderable}
+        onRemove={onRemove}
+        {...line}
+      />
     )}
     {kind === 'bottom' && <GroupCheckout group={group} />}
   </View>
 );
 
+const idOf = row => row.id;
+const kindOf = row => row.kind;
+
 export function CartList({ groups, header, onRefresh }) {
+  const rows = useMemo(() => groups.flatMap(rowsOf), [groups]);
+  const removeLine = useRemoveLine();
   return (
     <FlashList
-      data={groups.flatMap(rowsOf)}
-      keyExtractor={row => row.id}
-      getItemType={row => row.kind}
+      data={rows}
+      keyExtractor={idOf}
+      getItemType={kindOf}
+      extraData={removeLine}
       renderItem={renderRow}
       ListHeaderComponent={
         header && <View style={styles.header}>{header}</View>

@@ -2,6 +2,7 @@ import { formatMoney } from '@otobanko/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useCart } from '../../cart/CartProvider';
 import { OverStockNotice } from '../../cart/OverStockNotice';
 import {
@@ -28,7 +29,7 @@ export function PartCard({ centre, item, onAdded }) {
   const navigation = useNavigation();
   const toast = useToast();
   const [quantity, setQuantity] = useState(1);
-  const [error, setError] = useState(null);
+  const [wrongText, setWrongText] = useState(null);
   const { partNumber, brand } = item;
 
   function add() {
@@ -37,7 +38,10 @@ export function PartCard({ centre, item, onAdded }) {
     const total = cart.add(centre, item, quantity);
     toast.show(t('search.added', { partNumber, total }), {
       label: t('search.viewCart'),
-      onPress: () => navigation.navigate('Cart'),
+      onPress() {
+        Keyboard.dismiss();
+        navigation.navigate('Cart');
+      },
     });
     onAdded();
   }
@@ -75,19 +79,20 @@ export function PartCard({ centre, item, onAdded }) {
         <QuantityStepper
           subject={dotted(partNumber, brand)}
           value={quantity}
+          wrongText={wrongText}
           onChange={setQuantity}
-          onError={setError}
+          onWrongText={setWrongText}
         />
         <Button
           grow
           icon="cart-plus"
           label={t('search.add')}
-          disabled={isOffline || Boolean(error)}
+          disabled={isOffline || wrongText !== null}
           onPress={add}
         />
       </Row>
-      {error ? (
-        <FieldError code={error} />
+      {wrongText ? (
+        <FieldError code="invalid_quantity" />
       ) : (
         <OverStockNotice quantity={quantity} stock={item.quantity} />
       )}

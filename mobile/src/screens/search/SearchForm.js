@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Dropdown, FormField, IconButton, Row } from '../../components';
 import { useProfile } from '../../hooks';
 import { colors, fonts } from '../../theme';
 
+// The least that each picker needs. Where both don't fit, each takes a line.
+const CENTRE_WIDTH = 168;
+const BRAND_WIDTH = 142;
+
 export function SearchForm({ form, search, disabled, onSubmit }) {
   const { t } = useTranslation();
   const { approvedCentres } = useProfile();
+  const { fontScale } = useWindowDimensions();
   const { centre } = search;
   return (
     <>
       {centre && (
-        <Row>
+        <Row wrap>
           <Dropdown
             bare
             label={t('search.centre')}
@@ -22,7 +27,7 @@ export function SearchForm({ form, search, disabled, onSubmit }) {
             value={centre.id}
             disabled={disabled}
             onChange={search.chooseCentre}
-            style={styles.centre}
+            style={[styles.centre, { flexBasis: CENTRE_WIDTH * fontScale }]}
           />
           <Dropdown
             bare
@@ -34,7 +39,7 @@ export function SearchForm({ form, search, disabled, onSubmit }) {
             value={search.brand}
             disabled={disabled}
             onChange={search.chooseBrand}
-            style={styles.brand}
+            style={[styles.brand, { flexBasis: BRAND_WIDTH * fontScale }]}
           />
         </Row>
       )}
@@ -51,6 +56,7 @@ export function SearchForm({ form, search, disabled, onSubmit }) {
         disabled={disabled}
         aria-disabled={disabled}
         onSubmitEditing={onSubmit}
+        fontFamily={fonts.bold}
         inputStyle={styles.field}
         right={
           <IconButton
@@ -68,11 +74,10 @@ export function SearchForm({ form, search, disabled, onSubmit }) {
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 3 },
-  brand: { flex: 2 },
+  centre: { flexGrow: 20, flexShrink: 1 },
+  brand: { flexGrow: 1, flexShrink: 1 },
   field: {
     height: 56,
-    fontFamily: fonts.bold,
     fontSize: 17,
     backgroundColor: colors.card,
   },

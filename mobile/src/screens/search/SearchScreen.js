@@ -18,6 +18,7 @@ import {
   useProfile,
   useSchemaForm,
   useScreenQuery,
+  useToast,
 } from '../../hooks';
 import { PartCard } from './PartCard';
 import { SearchForm } from './SearchForm';
@@ -26,6 +27,7 @@ import { usePartSearch } from './usePartSearch';
 export function SearchScreen({ route }) {
   const { t } = useTranslation();
   const isOffline = useOffline();
+  const toast = useToast();
   const search = usePartSearch(route.params);
   const form = useSchemaForm(
     searchForm,
@@ -38,6 +40,7 @@ export function SearchScreen({ route }) {
 
   const submit = form.handleSubmit(({ part }) => {
     Keyboard.dismiss();
+    toast.hideAction();
     search.find(part);
   });
 
@@ -46,7 +49,9 @@ export function SearchScreen({ route }) {
     submit();
   }
 
+  // The result goes too: under the next number, its button would add the wrong part.
   function readyForNext() {
+    search.clear();
     form.setValue('part', '');
     form.setFocus('part');
   }

@@ -56,6 +56,7 @@ export function usePartSearch(params) {
     chooseBrand,
     part,
     find,
+    clear: () => setPart(null),
     query,
     recent,
   };
