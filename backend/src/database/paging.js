@@ -1,6 +1,7 @@
 // Lists page by key, not by offset, so a deep page costs what the first one does.
 import { fields } from '@otobanko/shared';
 import { z } from 'zod';
+import { prepared } from './queries.js';
 
 /** What a list can be sorted by. The row's id breaks ties. */
 export const SORT_KEYS = {
@@ -38,7 +39,7 @@ export async function pageOf(
   query,
   { cursor, limit },
   sortedBy,
-  direction = 'asc',
+  { direction = 'asc', prepare = false } = {},
 ) {
   const [table, column] = sortedBy.split('.');
   const key = [sortedBy, `${table}.id`];
@@ -48,10 +49,11 @@ export async function pageOf(
       ...cursor,
     ]);
 
-  const rows = await query
+  query
     .orderBy(key[0], direction)
     .orderBy(key[1], direction)
     .limit(limit + 1);
+  const rows = await (prepare ? prepared(query) : query);
   const items = rows.slice(0, limit);
   const last = items.at(-1);
   return {

@@ -71,12 +71,10 @@ export class OrdersRepository {
     // Most of a whole number's trigrams are in every order, so its own index is far quicker.
     if (WHOLE_NUMBER.test(q)) query.where({ number: q.toUpperCase() });
     else if (q) query.whereLike('orders.searchText', containing(q));
-    return pageOf(
-      query,
-      paging,
-      'orders.createdAt',
-      sort === 'oldest' ? 'asc' : 'desc',
-    );
+    return pageOf(query, paging, 'orders.createdAt', {
+      direction: sort === 'oldest' ? 'asc' : 'desc',
+      prepare: !q,
+    });
   }
 
   countOpen(db, scope) {
