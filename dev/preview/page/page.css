@@ -65,3 +65,9 @@ body {
       0 24px 56px #1f293759;
   }
 }
+
+/* A covered screen keeps its size, as on a phone, or its list would lose its place. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
