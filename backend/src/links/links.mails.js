@@ -28,7 +28,7 @@ const DECISIONS = {
 
 export const linkAppliedMail = ({ name }) => ({
   tr: [
-    `Yeni alıcı başvurusu: ${name}`,
+    `Yeni müşteri başvurusu: ${name}`,
     `${name} sizden parça almak istiyor. Başvuruyu uygulamada Başvurular sekmesinden yanıtlayabilirsiniz.`,
   ],
   en: [

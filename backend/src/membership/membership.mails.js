@@ -51,7 +51,7 @@ const NEWS = {
   },
   reactivated: {
     tr: [
-      'Üyeliğiniz yeniden açıldı',
+      'Üyeliğiniz yeniden etkinleştirildi',
       'Siz ve alt kullanıcılarınız yeniden giriş yapabilirsiniz.',
     ],
     en: [
@@ -84,7 +84,7 @@ export function membershipMail(kind, business, reason) {
 
 export const emailRemovedMail = ({ name }) => ({
   tr: [
-    'Giriş adresiniz değiştirildi',
+    'E-posta adresiniz değiştirildi',
     `Distribütör, ${name} hesabının e-posta adresini değiştirdi. Bu adresle artık giriş yapılamaz.`,
     'Bunu siz istemediyseniz hemen bu e-postayı yanıtlayın.',
   ],

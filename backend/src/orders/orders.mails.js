@@ -4,7 +4,7 @@ import { noted, quoted } from '../mail/paragraphs.js';
 const MOVES = {
   accepted: { tr: 'kabul edildi', en: 'was accepted' },
   rejected: { tr: 'reddedildi', en: 'was rejected' },
-  ready: { tr: 'teslim almaya hazır', en: 'is ready for pickup' },
+  ready: { tr: 'teslime hazır', en: 'is ready for pickup' },
   shipped: { tr: 'kargoya verildi', en: 'was shipped' },
   completed: { tr: 'tamamlandı', en: 'is completed' },
   cancelled: { tr: 'iptal edildi', en: 'was cancelled' },
@@ -57,7 +57,7 @@ export function orderMovedMail(
       `${number} ${MOVES[to].tr}`,
       `${by}: ${number} numaralı sipariş ${MOVES[to].tr}.`,
       remark.tr,
-      place && `Teslim adresi: ${place}`,
+      place && `Teslim alacağınız adres: ${place}`,
       refundDue && 'Sipariş kartla ödenmişti; servisin iade yapması gerekiyor.',
     ],
     en: [

@@ -1,6 +1,6 @@
 export const inviteMail = (business, { email }) => ({
   tr: [
-    `${business.name} sizi Otobanko'ya davet etti`,
+    `${business.name} sizi Otobanko’ya davet etti`,
     `Artık ${business.name} adına orijinal parça arayabilir ve sipariş verebilirsiniz.`,
     `Otobanko uygulamasını açın ve ${email} adresiyle giriş yapın. Şifre gerekmez; size tek kullanımlık bir kod göndeririz.`,
   ],
