@@ -78,6 +78,7 @@ test('An address is added, edited and deleted', async ({
   await phone.expectAccessible();
   await phone.answer('Save address');
   await expect(phone.text('Sanayi Cd. 4, 01100 Seyhan/Adana')).toBeVisible();
+  await phone.expectAccessible();
 
   await phone.tap('Edit Depo');
   await phone.field('District').fill('Yüreğir');

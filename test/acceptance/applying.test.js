@@ -10,7 +10,7 @@ import {
   sendApplication,
 } from './membership-steps.js';
 
-test('check 1: membership approval', async ({ given, openPhone }) => {
+test('Check 1: Membership approval', async ({ given, openPhone }) => {
   const form = newForm();
   const applicant = await openPhone();
   await fillApplication(applicant, form, applicant.expectAccessible);
@@ -30,7 +30,7 @@ test('check 1: membership approval', async ({ given, openPhone }) => {
   await expectText(applicant, 'Choose who to buy from');
 });
 
-test('check 2: no approved centre', async ({ given, openPhone }) => {
+test('Check 2: No approved centre', async ({ given, openPhone }) => {
   const buyer = await openPhone(await given.member());
   await buyer.tab('Search').click();
   await expectText(buyer, 'No centre has approved you yet');
@@ -41,7 +41,7 @@ test('check 2: no approved centre', async ({ given, openPhone }) => {
   await expect(buyer.heading('Choose who to buy from')).toBeVisible();
 });
 
-test('check 3: centre link approval', async ({ given, openPhone }) => {
+test('Check 3: Centre link approval', async ({ given, openPhone }) => {
   const centre = await given.centre({ name: 'Trakya Otomotiv Çorlu' });
   const buyer = await openPhone(await given.member());
   await searchList(buyer, centre.name);
@@ -56,7 +56,7 @@ test('check 3: centre link approval', async ({ given, openPhone }) => {
   await expect(buyer.page.getByLabel(`Centre: ${centre.name}`)).toBeVisible();
 });
 
-test('the draft survives a restart', async ({ openPhone }) => {
+test('The draft survives a restart', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.tap('Apply for membership');
   await phone.choice('Fleet').click();
@@ -83,14 +83,20 @@ test('the draft survives a restart', async ({ openPhone }) => {
   await expect(phone.field('Tax ID')).toBeEmpty();
 });
 
-test('an applicant is led to sign in, edits, and withdraws', async ({
+test('An applicant corrects the e-mail, is led to sign in, edits, and withdraws', async ({
   given,
   openPhone,
 }) => {
   const { email } = await given.applicant();
   const phone = await openPhone();
-  await fillApplication(phone, newForm({ email: email.toUpperCase() }));
-  await sendApplication(phone, email);
+  await fillApplication(phone, newForm());
+  await phone.page.getByRole('checkbox').click();
+  await phone.tap('Send application');
+  await phone.tap('Use another e-mail');
+  await fill(phone, { 'E-mail': email.toUpperCase() });
+  await phone.tap('Continue');
+  await phone.tap('Send application');
+  await phone.enterCode(email);
   await expectText(phone, 'This e-mail address already has an account.');
   await phone.tap('Sign in');
   await phone.tap('Send code');

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures.js';
+import { confirm } from './membership-steps.js';
 
 test('A buyer is rejected, applies again, is approved and then revoked', async ({
   given,
@@ -12,25 +13,20 @@ test('A buyer is rejected, applies again, is approved and then revoked', async (
   await expect(buyer.text('Pending')).toBeVisible();
 
   const staff = await openPhone(centre.staff);
-  async function decide(action, reason) {
-    await staff.tap(action);
-    if (reason) await staff.field('Reason').fill(reason);
-    await staff.expectAccessible();
-    await staff.answer(action);
-    await expect(staff.dialog).toBeHidden();
-  }
   await staff.tab('Applications, 1').click();
-  await decide('Reject', 'Vergi levhası eksik.');
+  await staff.button('Reject').waitFor();
+  await staff.expectAccessible();
+  await confirm(staff, 'Reject', { Reason: 'Vergi levhası eksik.' });
   await expect(buyer.text('Vergi levhası eksik.')).toBeVisible();
   await buyer.expectAccessible();
 
   await buyer.tap('Apply again');
-  await decide('Approve');
+  await confirm(staff, 'Approve');
   await buyer.tap('Search here');
   await expect(buyer.page.getByLabel(/: Çukurova Oto$/)).toBeVisible();
 
   await staff.choice('Approved 1').click();
-  await decide('Revoke approval', 'Vadesi geçmiş borç.');
+  await confirm(staff, 'Revoke approval', { Reason: 'Vadesi geçmiş borç.' });
   await buyer.tab('Centres').click();
   await expect(buyer.text('Vadesi geçmiş borç.')).toBeVisible();
   await expect(buyer.button('Apply again')).toBeEnabled();

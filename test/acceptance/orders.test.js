@@ -81,6 +81,7 @@ test('A centre rejects an order that it cannot fill, and must say why', async ({
   await openOrder(staff, order);
   await expect(staff.text('Only 14 in stock')).toBeVisible();
   await expect(staff.text(member.business.taxId)).toBeVisible();
+  await staff.expectAccessible();
 
   await staff.tap('Reject');
   await staff.answer('Reject');

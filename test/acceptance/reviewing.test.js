@@ -12,7 +12,7 @@ import {
   sendApplication,
 } from './membership-steps.js';
 
-test('rejected, corrected, approved', async ({ given, openPhone }) => {
+test('Rejected, corrected, approved', async ({ given, openPhone }) => {
   const owner = await given.applicant();
   const admin = await openPhone(await given.admin());
   await openReview(admin, owner.form.taxId);
@@ -50,7 +50,7 @@ test('rejected, corrected, approved', async ({ given, openPhone }) => {
   expect((await owner.get('/me')).business.subUserLimit).toBe(3);
 });
 
-test('an impostor’s tax ID is released, and the real firm approved', async ({
+test('An impostor’s tax ID is released, and the real firm approved', async ({
   given,
   openPhone,
 }) => {
@@ -84,7 +84,7 @@ test('an impostor’s tax ID is released, and the real firm approved', async ({
   await firm.expectAccessible();
 });
 
-test('suspended while signed in, then reactivated', async ({
+test('Suspended while signed in, then reactivated', async ({
   given,
   openPhone,
 }) => {
@@ -106,13 +106,40 @@ test('suspended while signed in, then reactivated', async ({
   await confirm(admin, 'Replace e-mail', { 'New e-mail': email });
   await confirm(admin, 'Change limit', { 'Sub-user limit': '12' });
   await expectText(admin, '0 of 12 used');
+  await admin.expectAccessible();
 
   await buyer.tap('Back');
   await buyer.signIn(email);
   await expectText(buyer, 'Choose who to buy from');
 });
 
-test('a stale decision says what happened meanwhile', async ({
+test('A double tap does not answer the dialog that it opens', async ({
+  given,
+  openPhone,
+}) => {
+  const first = await given.applicant({ name: 'Çift Kaporta Sivas' });
+  const next = await given.applicant({ name: 'Çift Kaporta Tokat' });
+  const admin = await openPhone(await given.admin());
+  const { clock } = admin.page;
+  const approve = admin.button('Approve').last();
+  await searchList(admin, 'cift kaporta');
+  await openRow(admin, first.form.name);
+  await approve.hover();
+
+  // The clock stands still between the two taps, however slow the machine is.
+  await clock.pauseAt(Date.now() + 60_000);
+  await approve.click();
+  await admin.dialog.waitFor();
+  await approve.click({ force: true });
+  await clock.resume();
+  await admin.choice('3').click();
+  await admin.answer('Approve');
+
+  await expect(admin.heading(next.form.name)).toBeVisible();
+  expect((await first.get('/me')).business.subUserLimit).toBe(3);
+});
+
+test('A stale decision says what happened meanwhile', async ({
   given,
   openPhone,
 }) => {
