@@ -64,13 +64,11 @@ export class LinksRepository {
   }
 
   revokeAllOf(trx, businessId) {
-    return trx('links')
-      .where({ businessId })
-      .update({
-        status: 'revoked',
-        reason: null,
-        businessClosed: true,
-        decidedAt: trx.fn.now(),
-      });
+    return trx('links').where({ businessId }).update({
+      status: 'revoked',
+      reason: null,
+      businessClosed: true,
+      decidedAt: trx.fn.now(),
+    });
   }
 }
