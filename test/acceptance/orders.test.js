@@ -113,3 +113,25 @@ test('Accepting an order that was just cancelled says so', async ({
   await expect(staff.dialog).toBeHidden();
   await expect(staff.heading('No orders here')).toBeVisible();
 });
+
+test('A centre cancels an order far down its list, which keeps its place', async ({
+  given,
+  openPhone,
+}) => {
+  const { centre, member } = await placedOrder(given);
+  const orders = [];
+  while (orders.length < 30) orders.push(await given.order(member, centre));
+  const staff = await openPhone(centre.staff);
+  await staff.button('Accept').first().hover();
+  await expect(async () => {
+    await staff.page.mouse.wheel(0, 10_000);
+    expect(await staff.text(orders.at(-1).number).isVisible()).toBe(true);
+  }).toPass();
+
+  await staff.tap(new RegExp(orders.at(-1).number));
+  await staff.tap('Cancel order');
+  await staff.answer('Cancel order');
+  await staff.tap('Back');
+  await expect(staff.choice('Submitted 30')).toBeVisible();
+  await expect(staff.text(orders.at(-2).number)).toBeInViewport();
+});
