@@ -47,7 +47,7 @@ export function ApplyScreen({ navigation }) {
         command={submission.command}
       >
         <Button
-          variant="secondary"
+          variant="link"
           label={t('membership.conflict.email.correct')}
           onPress={() => correct('email')}
         />
