@@ -13,8 +13,10 @@ const toCamel = memoise(name =>
   name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
 );
 
+/** A row whose one column is the JSON `record` stands for that record. */
 function camelRow(row) {
   if (row?.constructor !== Object) return row;
+  if (row.record) return row.record;
   const record = {};
   for (const column in row) record[toCamel(column)] = row[column];
   return record;

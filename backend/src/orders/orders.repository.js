@@ -10,14 +10,21 @@ import {
 
 const WHOLE_NUMBER = /^ORD-\d{4}-\d{6,}$/i;
 
+// An order arrives as one JSON value, which Node reads far faster than twenty columns.
 const SUMMARY = `
-  orders.id, number, orders.business_id, centre_id, placed_by_user_id, users.name as placed_by_name,
-  delivery, subtotal, line_count, orders.status, payment_choice, payment_status, orders.created_at,
-  payment_was_required, times_paid,
-  json_build_object('name', businesses.name, 'taxId', tax_id, 'taxOffice', tax_office,
-    'phone', businesses.phone, 'suspended', businesses.status = 'suspended') as business,
-  json_build_object('name', centres.name, 'city', city, 'address', address,
-    'phone', centres.phone, 'paymentMode', payment_mode) as centre`;
+  'id', orders.id, 'number', number, 'businessId', orders.business_id, 'centreId', centre_id,
+  'placedByUserId', placed_by_user_id, 'placedByName', users.name, 'delivery', delivery,
+  'subtotal', subtotal::text, 'lineCount', line_count, 'status', orders.status,
+  'paymentChoice', payment_choice, 'paymentStatus', payment_status,
+  'paymentWasRequired', payment_was_required, 'timesPaid', times_paid,
+  'createdAt', to_char(orders.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+  'business', json_build_object('name', businesses.name, 'taxId', tax_id, 'taxOffice', tax_office,
+    'phone', businesses.phone, 'suspended', businesses.status = 'suspended'),
+  'centre', json_build_object('name', centres.name, 'city', city, 'address', address,
+    'phone', centres.phone, 'paymentMode', payment_mode)`;
+
+const DETAIL = `${SUMMARY},
+  'note', note, 'shippingAddress', shipping_address, 'invoiceAddress', invoice_address`;
 
 const PARTIES = `
   join businesses on businesses.id = orders.business_id
@@ -38,6 +45,11 @@ const insertLines = statement(
      brand text, description text, quantity int, "unitPrice" numeric, "lineTotal" numeric)) with ordinality`,
 );
 
+const selectNextNumber = statement(
+  'select-next-order-number',
+  'select next_order_number(?) as number',
+);
+
 const selectEvents = statement(
   'select-status-events',
   'select "from", "to", by_user_id, reason, at from status_events where order_id = ? order by id',
@@ -54,20 +66,17 @@ const within = (db, scope) =>
     ),
   );
 
-const summaries = (db, scope) =>
-  within(db, scope).joinRaw(PARTIES).select(db.raw(SUMMARY));
+const records = (db, scope, fields) =>
+  within(db, scope)
+    .joinRaw(PARTIES)
+    .select(db.raw(`json_build_object(${fields}) as record`));
 
-const detail = (db, scope, id) =>
-  summaries(db, { ...scope, id }).first(
-    'note',
-    'shippingAddress',
-    'invoiceAddress',
-  );
+const detail = (db, scope, id) => records(db, { ...scope, id }, DETAIL).first();
 
 @Injectable()
 export class OrdersRepository {
   page(db, scope, { status, q, sort, ...paging }) {
-    const query = summaries(db, status ? { ...scope, status } : scope);
+    const query = records(db, status ? { ...scope, status } : scope, SUMMARY);
     // Most of a whole number's trigrams are in every order, so its own index is far quicker.
     if (WHOLE_NUMBER.test(q)) query.where({ number: q.toUpperCase() });
     else if (q) query.whereLike('orders.searchText', containing(q));
@@ -108,9 +117,7 @@ export class OrdersRepository {
   }
 
   async nextNumber(trx, createdAt) {
-    const { number } = await trx.first(
-      trx.raw('next_order_number(?) as number', [createdAt]),
-    );
+    const [{ number }] = await selectNextNumber(trx, [createdAt]);
     return number;
   }
 

@@ -49,7 +49,9 @@ export class OrdersService {
     );
     const [lines, events] = await Promise.all([
       this.#linesOf(actor, [order]),
-      this.repository.listEvents(this.db, id),
+      order.status === 'submitted'
+        ? []
+        : this.repository.listEvents(this.db, id),
     ]);
     return {
       ...viewOf(order, sideOf(actor), lines),
