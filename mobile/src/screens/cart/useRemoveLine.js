@@ -1,9 +1,8 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCart } from '../../cart/CartProvider';
+import { DOUBLE_TAP_MS } from '../../components';
 import { useToast } from '../../hooks';
-
-const DOUBLE_TAP_MS = 400;
 
 export function useRemoveLine() {
   const { t } = useTranslation();
