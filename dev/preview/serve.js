@@ -1,7 +1,7 @@
 import { build, createServer, mergeConfig, preview } from 'vite';
+import { HOST } from '../ports.js';
 import { viteConfig } from './vite-config.js';
 
-const HOST = '127.0.0.1';
 const MAILS_SHOWN = 12;
 
 // The API shares the page's origin, so it needs no CORS, and the page can read

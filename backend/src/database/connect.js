@@ -1,10 +1,6 @@
 import knex from 'knex';
+import { memoise } from '../common/memoise.js';
 import { StartupError } from '../common/startup.js';
-
-function memoise(convert) {
-  const known = new Map();
-  return name => known.get(name) ?? known.set(name, convert(name)).get(name);
-}
 
 const toSnake = memoise(name =>
   name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { countByStatus, countOf } from '../database/queries.js';
 
 const COLUMNS =
   'part_number, brand_key, brand, description, unit_price, quantity';
@@ -38,24 +39,16 @@ export class StockFeedRepository {
     return rowCount;
   }
 
-  async countChanges(trx) {
-    const kinds = await trx('stockChanges')
-      .select('kind')
-      .count()
-      .groupBy('kind');
-    return {
-      added: 0,
-      changed: 0,
-      removed: 0,
-      ...Object.fromEntries(
-        kinds.map(({ kind, count }) => [kind, Number(count)]),
-      ),
-    };
+  countChanges(trx) {
+    return countByStatus(trx('stockChanges'), 'kind', [
+      'added',
+      'changed',
+      'removed',
+    ]);
   }
 
-  async countStock(trx, centreId) {
-    const [{ count }] = await trx('stockItems').where({ centreId }).count();
-    return Number(count);
+  countStock(trx, centreId) {
+    return countOf(trx('stockItems').where({ centreId }));
   }
 
   /** With `renewUnchanged`, every good row is written, so that its age starts again. */

@@ -1,4 +1,5 @@
 import { foldText } from '@otobanko/shared';
+import { memoise } from '../../common/memoise.js';
 import {
   Problem,
   readBrand,
@@ -14,16 +15,6 @@ import { cite, tidy } from './text.js';
 const TOTAL = /^(genel|ara|grand|sub)?(toplam|totals?)(tl|try|adet|kalem)*$/;
 // The cells that an unquoted 2349,90 falls into, with a filled one after them.
 const SPLIT_PRICE = /^\d+(\.\d{3})*\t\d\d?\t.*\S/;
-const MAX_REMEMBERED = 1000;
-
-/** For columns that repeat a few values on every row. */
-function remembering(read) {
-  const known = new Map();
-  return text => {
-    if (known.size > MAX_REMEMBERED) known.clear();
-    return known.get(text) ?? known.set(text, read(text)).get(text);
-  };
-}
 
 const isProblem = value => value instanceof Problem;
 const unlessProblem = value => (isProblem(value) ? undefined : value);
@@ -67,13 +58,13 @@ export class RowReader {
   #numbers;
   #readBrand;
   #readQuantity;
-  #readCurrency = remembering(cell => readCurrency(tidy(cell)));
+  #readCurrency = memoise(cell => readCurrency(tidy(cell)));
 
   constructor(header, numbers, { brand = '', centreBrands }) {
     this.#header = header;
     this.#numbers = numbers;
-    this.#readQuantity = remembering(cell => readQuantity(tidy(cell), numbers));
-    this.#readBrand = remembering(cell =>
+    this.#readQuantity = memoise(cell => readQuantity(tidy(cell), numbers));
+    this.#readBrand = memoise(cell =>
       readBrand(tidy(cell) || brand, centreBrands),
     );
   }
